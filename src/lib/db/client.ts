@@ -1,0 +1,15 @@
+import postgres from 'postgres'
+
+/** A connection pool. Result columns are converted from snake_case to camelCase. */
+export type Database = postgres.Sql
+export type Transaction = postgres.TransactionSql
+export type Queryable = Database | Transaction
+
+export function connectDatabase(databaseUrl: string, maxConnections: number = 10): Database {
+  return postgres(databaseUrl, {
+    max: maxConnections,
+    connect_timeout: 5,
+    transform: { column: { from: postgres.toCamel, to: postgres.fromCamel } },
+    onnotice: () => {},
+  })
+}

@@ -1,0 +1,86 @@
+import {
+  listGeometryParts,
+  type Coordinates,
+  type Geometry,
+  type GeometryPart,
+  type Position,
+} from '@southerly/core'
+import {
+  buildArcTree,
+  countCrossingsToNorth,
+  createArc,
+  updateNearestPoint,
+  type Arc,
+  type ArcTree,
+} from './arc-tree'
+import {
+  computeBearing,
+  computeChord,
+  convertChordToKm,
+  expandBoundingBox,
+  toUnitVector,
+  type BoundingBox,
+} from './sphere'
+
+/** A geometry indexed for repeated distance queries. */
+export interface PreparedGeometry {
+  bounds: BoundingBox
+  parts: ArcTree[]
+}
+
+export interface Proximity {
+  distanceKm: number
+  /** From the origin to the nearest point. Null at distance 0. */
+  bearingDegrees: number | null
+}
+
+function listPositions(part: GeometryPart): Position[] {
+  return part.type === 'Point' ? [part.coordinates] : part.coordinates.flat()
+}
+
+function listArcs(part: GeometryPart): Arc[] {
+  if (part.type === 'Point') return [createArc(part.coordinates, part.coordinates)]
+  return part.coordinates.flatMap((ring) =>
+    ring.slice(1).map((end, index) => createArc(ring[index], end)),
+  )
+}
+
+/** Returns the bounding box of the vertices. */
+export function computeGeometryBounds(geometry: Geometry): BoundingBox {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity]
+  for (const [lon, lat] of listGeometryParts(geometry).flatMap(listPositions)) {
+    west = Math.min(west, lon)
+    south = Math.min(south, lat)
+    east = Math.max(east, lon)
+    north = Math.max(north, lat)
+  }
+  return [west, south, east, north]
+}
+
+export function prepareGeometry(geometry: Geometry): PreparedGeometry {
+  const arcsByPart = listGeometryParts(geometry).map(listArcs)
+  const longestChord = arcsByPart
+    .flat()
+    .reduce((longest, arc) => Math.max(longest, computeChord(arc.start, arc.end)), 0)
+  // An arc of angle θ passes poleward of its endpoints by about θ² tan(lat) / 8, under θ² / 4 below 60°.
+  const marginKm = convertChordToKm(longestChord ** 2 / 4)
+  return {
+    bounds: expandBoundingBox(computeGeometryBounds(geometry), marginKm),
+    parts: arcsByPart.map(buildArcTree),
+  }
+}
+
+/** Measures to the nearest part on a sphere. Inside a polygon the distance is 0; a hole is outside. */
+export function measureProximity(geometry: PreparedGeometry, origin: Coordinates): Proximity {
+  const originVector = toUnitVector(origin)
+  const nearest = { point: originVector, chord: Infinity }
+  for (const part of geometry.parts) {
+    const isInside = countCrossingsToNorth(part, originVector, origin.lon) % 2 === 1
+    if (isInside) return { distanceKm: 0, bearingDegrees: null }
+    updateNearestPoint(part, originVector, nearest)
+  }
+  return {
+    distanceKm: convertChordToKm(nearest.chord),
+    bearingDegrees: nearest.chord === 0 ? null : computeBearing(originVector, nearest.point),
+  }
+}

@@ -1,0 +1,55 @@
+import type { SourceDefinition } from './types'
+
+export const NATIONAL_SOURCES: SourceDefinition[] = [
+  {
+    id: 'geoscf',
+    name: 'NASA GEOS-CF',
+    kind: 'forecast',
+    state: null,
+    coverage: 'Australia on a 0.25° grid, one run a day',
+    cadenceMinutes: 60,
+    frozenAfterMinutes: 4320,
+    attribution: 'NASA GMAO GEOS-CF',
+    attributionUrl: 'https://gmao.gsfc.nasa.gov',
+    defaultBaseUrl: 'https://opendap.nccs.nasa.gov/dods/gmao/geos-cf/v2/fcst',
+  },
+  {
+    id: 'cams',
+    name: 'Copernicus CAMS',
+    kind: 'forecast',
+    state: null,
+    coverage: 'Australia on a 0.4° grid, two runs a day',
+    cadenceMinutes: 10,
+    frozenAfterMinutes: 2880,
+    attribution:
+      'Generated using Copernicus Atmosphere Monitoring Service information {year}. Neither the European Commission nor ECMWF is responsible for its use.',
+    attributionUrl: 'https://atmosphere.copernicus.eu',
+    defaultBaseUrl: 'https://ads.atmosphere.copernicus.eu/api/retrieve/v1',
+    credentialVariable: 'CAMS_API_TOKEN',
+  },
+  {
+    id: 'silam',
+    name: 'FMI SILAM',
+    kind: 'forecast',
+    state: null,
+    coverage: 'Australia on a 0.2° grid, one run a day',
+    cadenceMinutes: 60,
+    frozenAfterMinutes: 5760,
+    attribution: 'Finnish Meteorological Institute, SILAM (CC BY 4.0)',
+    attributionUrl: 'https://silam.fmi.fi',
+    defaultBaseUrl: 'https://thredds.silam.fmi.fi/thredds',
+  },
+  {
+    id: 'hotspots',
+    name: 'NASA FIRMS satellite hotspots',
+    kind: 'hotspots',
+    state: null,
+    coverage: 'Australia, a few satellite passes a day',
+    cadenceMinutes: 30,
+    frozenAfterMinutes: 1440,
+    attribution:
+      "NASA's Fire Information for Resource Management System (FIRMS), part of LANCE and ESDIS",
+    attributionUrl: 'https://earthdata.nasa.gov/firms',
+    defaultBaseUrl: 'https://firms.modaps.eosdis.nasa.gov/data/active_fire',
+  },
+]
