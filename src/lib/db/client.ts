@@ -9,6 +9,7 @@ export function connectDatabase(databaseUrl: string, maxConnections: number = 10
   return postgres(databaseUrl, {
     max: maxConnections,
     connect_timeout: 5,
+    idle_timeout: 90,
     transform: { column: { from: postgres.toCamel, to: postgres.fromCamel } },
     onnotice: () => {},
   })

@@ -10,8 +10,11 @@ export interface FetchedPoll {
   newestItemAt: Date | null
   rejectedCount: number
   isIncomplete: boolean
-  /** Writes the data and its alerts in the poll's transaction. Returns the datasets that changed. */
-  storeChanges(transaction: Transaction): Promise<Dataset[]>
+  /**
+   * Writes the data and its alerts in the poll's transaction. `now` is the time after the fetch.
+   * Returns the datasets that changed.
+   */
+  storeChanges(transaction: Transaction, now: Date): Promise<Dataset[]>
 }
 
 /** Fetches one source. `sql` is for reads before the fetch; all writes belong in `storeChanges`. */

@@ -21,6 +21,8 @@ create table fire_events (
   -- The last poll in which the event appeared, became a warning or rose in level.
   escalated_at timestamptz not null,
   missing_since timestamptz,
+  -- True if the event left the feed in a response that was probably partial.
+  is_held boolean not null default false,
   retired_at timestamptz
 );
 
