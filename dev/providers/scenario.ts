@@ -14,6 +14,8 @@ export interface ScenarioFire extends Coordinates {
   text?: string
   /** The approximate radius of the polygon. Omit it for a point. */
   areaRadiusKm?: number
+  /** Whether the polygon has a hole, east of its centre. */
+  hasHole?: boolean
   updatedAt: Date
   /** Incremented by each update. Feeds that mint an id per re-issue derive the id from it. */
   revision: number
