@@ -1,3 +1,4 @@
+import '@/lib/load-env-file'
 import { readDatabaseUrl } from '@/lib/config'
 import { migrateDatabase } from '@/lib/db/migrate'
 import { runCommand } from './run-command'

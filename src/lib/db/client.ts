@@ -10,6 +10,8 @@ export function connectDatabase(databaseUrl: string, maxConnections: number = 10
     max: maxConnections,
     connect_timeout: 5,
     idle_timeout: 90,
+    // Seconds between reconnection attempts. The default grows to 20, which prolongs an outage.
+    backoff: () => 0.5,
     transform: { column: { from: postgres.toCamel, to: postgres.fromCamel } },
     onnotice: () => {},
   })

@@ -1,17 +1,14 @@
 import { fileURLToPath } from 'node:url'
-import { Logger, runMigrations } from 'graphile-worker'
+import { runMigrations } from 'graphile-worker'
 import Postgrator from 'postgrator'
-import { logger } from '../logger'
+import { jobQueueLogger } from '../job-queue-logger'
 import { connectDatabase } from './client'
 
 const MIGRATION_PATTERN = fileURLToPath(new URL('migrations/*.sql', import.meta.url))
 
 /** Upgrades the job queue's schema, then applies the pending migrations in one transaction. Returns their count. */
 export async function migrateDatabase(databaseUrl: string): Promise<number> {
-  await runMigrations({
-    connectionString: databaseUrl,
-    logger: new Logger(() => (_level, message) => logger.debug(message)),
-  })
+  await runMigrations({ connectionString: databaseUrl, logger: jobQueueLogger })
   const sql = connectDatabase(databaseUrl, 1)
   try {
     return await sql.begin(async (transaction) => {
