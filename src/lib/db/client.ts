@@ -5,7 +5,11 @@ export type Database = postgres.Sql
 export type Transaction = postgres.TransactionSql
 export type Queryable = Database | Transaction
 
-export function connectDatabase(databaseUrl: string, maxConnections: number = 10): Database {
+export function connectDatabase(
+  databaseUrl: string,
+  maxConnections: number = 10,
+  options: postgres.Options<Record<string, never>> = {},
+): Database {
   return postgres(databaseUrl, {
     max: maxConnections,
     connect_timeout: 5,
@@ -14,5 +18,6 @@ export function connectDatabase(databaseUrl: string, maxConnections: number = 10
     backoff: () => 0.5,
     transform: { column: { from: postgres.toCamel, to: postgres.fromCamel } },
     onnotice: () => {},
+    ...options,
   })
 }

@@ -40,7 +40,7 @@ export function buildFireSnapshot({
   }
 }
 
-/** Returns true if reconciliation would write nothing. It needs no stored geometry. */
+/** Returns true if the active events equal the snapshot, so reconciliation would write nothing. */
 export function isSnapshotStored(snapshot: FireSnapshot, activeVersions: FeedVersion[]): boolean {
   const activeKeys = new Set(activeVersions.map((version) => version.feedKey))
   const isCurrent = ({ feedKey, contentHash, isMissing }: FeedVersion): boolean => {
