@@ -1,0 +1,64 @@
+import { tz } from '@date-fns/tz'
+import { isValid } from 'date-fns/isValid'
+import { parse } from 'date-fns/parse'
+import { parseISO } from 'date-fns/parseISO'
+import { z } from 'zod'
+import { collapseWhitespace, normalizeTerm, numericSchema, quoteExcerpt } from '../decode'
+
+/** The networks report in standard time all year, so none of these follows daylight saving. */
+export const EASTERN_OFFSET = '+10:00'
+export const CENTRAL_OFFSET = '+09:30'
+export const WESTERN_OFFSET = '+08:00'
+
+/** Matches µg/m³ in the output of `compactLabel`. */
+export const MICROGRAM_UNIT_PATTERN = /(?:[μu]|&micro;)g\/m(?:\^?3|&sup3;)/
+
+/** The ranges cover Australia with its external territories, and exclude 0,0 and swapped axes. */
+export const latitudeSchema = numericSchema.pipe(z.number().min(-55).max(-9))
+export const longitudeSchema = numericSchema.pipe(z.number().min(96).max(169))
+
+/** A station's name or id, without control characters. */
+export const labelSchema = z
+  .string()
+  .transform((text) => collapseWhitespace(text.replace(/\p{C}/gu, ' ')))
+  .pipe(
+    z
+      .string()
+      .max(100)
+      .regex(/[a-z0-9]/i, 'Expected a letter or digit'),
+  )
+
+/** A concentration as the feed reports it. An absent, null or blank value is a gap. */
+export const concentrationSchema = z.preprocess(
+  (value) => (typeof value === 'string' && value.trim() === '' ? null : value),
+  numericSchema.nullable().default(null),
+)
+
+/** Lower-cases, folds forms such as "³" to "3", and removes all spaces: "PM 2.5" becomes "pm2.5". */
+export function compactLabel(label: string): string {
+  return normalizeTerm(label.normalize('NFKC')).replaceAll(' ', '')
+}
+
+/** Fails the poll unless `unit` is µg/m³. */
+export function assertMicrogramUnit(unit: string | null | undefined): void {
+  if (!MICROGRAM_UNIT_PATTERN.test(compactLabel(unit ?? ''))) {
+    throw new Error(`Expected PM2.5 in µg/m³, found ${unit ? quoteExcerpt(unit) : 'no unit'}`)
+  }
+}
+
+/** Parses an ISO 8601 date and time. `defaultOffset` applies if the text has no offset of its own. */
+export function parseIsoTime(text: string, defaultOffset: string): Date | null {
+  const isoText = text.trim().toUpperCase()
+  const match = /^\d{4}-?\d\d-?\d\d[T ]\d\d:?\d\d[\d:.]*(Z|[+-]\d\d:?\d\d)?$/.exec(isoText)
+  if (!match) return null
+  const instant = parseISO(match[1] ? isoText : isoText + defaultOffset)
+  return isValid(instant) ? instant : null
+}
+
+/** Parses a local time at `offset` with the first date-fns pattern in `patterns` that matches. */
+export function parseLocalTime(text: string, patterns: string[], offset: string): Date | null {
+  const clockTime = patterns
+    .map((pattern) => parse(text, pattern, 0, { in: tz('UTC') }))
+    .find(isValid)
+  return clockTime ? parseIsoTime(clockTime.toISOString().slice(0, 19), offset) : null
+}
