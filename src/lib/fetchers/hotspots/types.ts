@@ -1,4 +1,5 @@
 import type { Coordinates } from '@southerly/core'
+import type { FetchResult } from '../types'
 
 export type HotspotConfidence = 'low' | 'nominal' | 'high'
 
@@ -10,4 +11,11 @@ export interface Hotspot extends Coordinates {
   /** Fire radiative power in megawatts. */
   powerMw: number | null
   confidence: HotspotConfidence | null
+}
+
+export interface HotspotFetchResult extends FetchResult {
+  /** The detections in Australia, of any age. */
+  hotspots: Hotspot[]
+  /** One message per satellite whose file failed while another loaded. */
+  satelliteErrors: string[]
 }
