@@ -39,9 +39,10 @@ export function compactLabel(label: string): string {
   return normalizeTerm(label.normalize('NFKC')).replaceAll(' ', '')
 }
 
-/** Fails the poll unless `unit` is µg/m³. */
+/** Fails the poll unless `unit` is µg/m³ with no qualifier, such as an averaging period. */
 export function assertMicrogramUnit(unit: string | null | undefined): void {
-  if (!MICROGRAM_UNIT_PATTERN.test(compactLabel(unit ?? ''))) {
+  const label = compactLabel(unit ?? '')
+  if (MICROGRAM_UNIT_PATTERN.exec(label)?.[0] !== label) {
     throw new Error(`Expected PM2.5 in µg/m³, found ${unit ? quoteExcerpt(unit) : 'no unit'}`)
   }
 }

@@ -11,7 +11,7 @@ import {
 } from './fields'
 import { extractHtmlContent, type Table } from './html-tables'
 
-/** Keyed by the `Site` cell. The feed has no coordinates; these are as published on data.sa.gov.au. */
+/** Keyed by the `Site` cell. The feed has no coordinates; these are the ones that OpenAQ lists. */
 const STATIONS: Station[] = [
   { key: 'cbd', name: 'Adelaide CBD', lat: -34.928853, lon: 138.600943 },
   { key: 'birkenhead', name: 'Birkenhead', lat: -34.838654, lon: 138.496351 },
@@ -54,10 +54,13 @@ function collectTable([header, ...rows]: Table, title: string, collector: AirCol
   const timeIndex = columnNames.indexOf('date/time')
   const valueIndex = columnNames.findIndex((name) => HOURLY_PM25_PATTERN.test(name))
   if (siteIndex === -1 || valueIndex === -1) {
-    collector.ignoreSeries(header.join(', '))
+    const otherPm25Column = header.find((name) => compactLabel(name).includes('pm2.5'))
+    collector.ignoreSeries(
+      siteIndex !== -1 && otherPm25Column ? otherPm25Column : header.join(', '),
+    )
     return
   }
-  const unit = columnNames[valueIndex].replace(HOURLY_PM25_PATTERN, '')
+  const unit = columnNames[valueIndex].replace(HOURLY_PM25_PATTERN, '').replace(/[()]/g, '')
   if (unit !== '') assertMicrogramUnit(unit)
 
   for (const cells of rows) {
