@@ -12,6 +12,7 @@ import {
   updateNearestPoint,
   type Arc,
   type ArcTree,
+  type NearestPoint,
 } from './arc-tree'
 import {
   computeBearing,
@@ -20,6 +21,7 @@ import {
   expandBoundingBox,
   toUnitVector,
   type BoundingBox,
+  type Vector,
 } from './sphere'
 
 /** A geometry indexed for repeated distance queries. */
@@ -70,15 +72,29 @@ export function prepareGeometry(geometry: Geometry): PreparedGeometry {
   }
 }
 
+function findNearestPoint(
+  geometry: PreparedGeometry,
+  origin: Vector,
+  originLon: number,
+): NearestPoint {
+  const nearest = { point: origin, chord: Infinity }
+  for (const part of geometry.parts) {
+    const isInside = countCrossingsToNorth(part, origin, originLon) % 2 === 1
+    if (isInside) return { point: origin, chord: 0 }
+    updateNearestPoint(part, origin, nearest)
+  }
+  return nearest
+}
+
 /** Measures to the nearest part on a sphere. Inside a polygon the distance is 0; a hole is outside. */
+export function measureDistanceKm(geometry: PreparedGeometry, origin: Coordinates): number {
+  return convertChordToKm(findNearestPoint(geometry, toUnitVector(origin), origin.lon).chord)
+}
+
+/** Returns the distance of `measureDistanceKm` with its bearing. */
 export function measureProximity(geometry: PreparedGeometry, origin: Coordinates): Proximity {
   const originVector = toUnitVector(origin)
-  const nearest = { point: originVector, chord: Infinity }
-  for (const part of geometry.parts) {
-    const isInside = countCrossingsToNorth(part, originVector, origin.lon) % 2 === 1
-    if (isInside) return { distanceKm: 0, bearingDegrees: null }
-    updateNearestPoint(part, originVector, nearest)
-  }
+  const nearest = findNearestPoint(geometry, originVector, origin.lon)
   return {
     distanceKm: convertChordToKm(nearest.chord),
     bearingDegrees: nearest.chord === 0 ? null : computeBearing(originVector, nearest.point),

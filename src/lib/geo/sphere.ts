@@ -79,3 +79,9 @@ export function expandBoundingBox(
 export function computeRadiusBounds({ lat, lon }: Coordinates, radiusKm: number): BoundingBox {
   return expandBoundingBox([lon, lat, lon, lat], radiusKm)
 }
+
+export function doBoxesIntersect(first: BoundingBox, second: BoundingBox): boolean {
+  const [firstWest, firstSouth, firstEast, firstNorth] = first
+  const [west, south, east, north] = second
+  return firstWest <= east && firstEast >= west && firstSouth <= north && firstNorth >= south
+}
