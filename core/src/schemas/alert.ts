@@ -2,10 +2,12 @@ import { z } from 'zod'
 import { instantSchema } from './common'
 import { warningLevelSchema } from './fire'
 
+const printableAsciiSchema = z.string().regex(/^[ -~]+$/, 'must be printable ASCII and not empty')
+
 /** The body of `PUT /installation`. */
 export const installationInputSchema = z.object({
-  pushToken: z.string().min(1).max(2048).nullable(),
-  platform: z.string().min(1).max(20),
+  pushToken: printableAsciiSchema.max(2048).nullable(),
+  platform: printableAsciiSchema.max(20),
 })
 export type InstallationInput = z.infer<typeof installationInputSchema>
 

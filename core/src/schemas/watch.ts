@@ -22,13 +22,18 @@ export const DEFAULT_WATCH_SETTINGS: WatchSettings = {
   pm25Threshold: 25,
 }
 
+/** The `{placeId}` of a watch's path. */
+export const placeIdSchema = z
+  .string()
+  .regex(/^[\w.:~-]{1,64}$/, 'must be 1 to 64 letters, digits or the characters _ . : ~ -')
+
 /** The body of `PUT /watches/{placeId}`. */
 export const watchInputSchema = z.object({
   ...watchSettingsSchema.shape,
   ...coordinatesSchema.shape,
   name: placeNameSchema,
   /** When the user saved the watch on the phone. */
-  savedAt: instantSchema.optional(),
+  savedAt: instantSchema.regex(/^(19|2\d)/, 'must be between the years 1900 and 2999').optional(),
   isCurrentLocation: z.boolean().optional(),
 })
 export type WatchInput = z.infer<typeof watchInputSchema>

@@ -1,0 +1,57 @@
+import type { Coordinates } from '@southerly/core'
+import { selectActiveWarningVersions } from '../db/alert-matching'
+import type { Queryable } from '../db/client'
+import { selectFireEventsByIds } from '../db/fire-events'
+import { measureDistanceKm, prepareGeometry, type PreparedGeometry } from '../geo/distance'
+import { computeRadiusBounds, doBoxesIntersect } from '../geo/sphere'
+import { createFireSnapshot, type FireSnapshot } from './snapshot'
+
+export interface ActiveWarning {
+  snapshot: FireSnapshot
+  geometry: PreparedGeometry
+  contentHash: string
+  escalatedAt: Date
+}
+
+export interface NearbyWarning {
+  warning: ActiveWarning
+  distanceKm: number
+}
+
+/** The result of the last load by event id, kept so that an unchanged warning is not prepared again. */
+let loadedWarnings = new Map<string, ActiveWarning>()
+
+/**
+ * Returns the unfinished fire warnings as `sql` sees them now. The index that serves reads may lag
+ * the database briefly, which would let a watch write miss a warning that has just been committed.
+ */
+export async function loadActiveWarnings(sql: Queryable): Promise<ActiveWarning[]> {
+  const warnings = new Map<string, ActiveWarning>()
+  const changedIds: string[] = []
+  for (const { id, contentHash, escalatedAt } of await selectActiveWarningVersions(sql)) {
+    const loaded = loadedWarnings.get(id)
+    if (loaded?.contentHash === contentHash) warnings.set(id, { ...loaded, escalatedAt })
+    else changedIds.push(id)
+  }
+  for (const event of await selectFireEventsByIds(sql, changedIds)) {
+    warnings.set(event.id, {
+      snapshot: createFireSnapshot(event),
+      geometry: prepareGeometry(event.geometry),
+      contentHash: event.contentHash,
+      escalatedAt: new Date(event.escalatedAt),
+    })
+  }
+  loadedWarnings = warnings
+  return [...warnings.values()]
+}
+
+export function listNearbyWarnings(
+  warnings: ActiveWarning[],
+  watch: Coordinates & { radiusKm: number },
+): NearbyWarning[] {
+  const bounds = computeRadiusBounds(watch, watch.radiusKm)
+  return warnings
+    .filter(({ geometry }) => doBoxesIntersect(geometry.bounds, bounds))
+    .map((warning) => ({ warning, distanceKm: measureDistanceKm(warning.geometry, watch) }))
+    .filter(({ distanceKm }) => distanceKm <= watch.radiusKm)
+}
