@@ -1,0 +1,9 @@
+import { enqueueTestAlert } from '@/lib/alerts/test-alert'
+import { defineInstallationRoute, parsePlaceId } from '@/lib/api/installation-route'
+import { enforceTestAlertLimit } from '@/lib/api/rate-limit'
+
+export const POST = defineInstallationRoute(async (context) => {
+  const placeId = parsePlaceId(context)
+  await enforceTestAlertLimit(context)
+  await enqueueTestAlert(context, placeId)
+})
