@@ -3,6 +3,8 @@ import { z } from 'zod'
 import { describeValidationError } from '../validation'
 import type { ProviderResponse } from './types'
 
+type ResponseBody = Pick<ProviderResponse, 'body'>
+
 const EXCERPT_LENGTH = 60
 
 /** A number, or a number sent as a string. A blank string is not 0. */
@@ -23,7 +25,7 @@ export function quoteExcerpt(text: string): string {
 }
 
 /** Decodes UTF-8 and drops a byte order mark. */
-export function decodeText(response: ProviderResponse): string {
+export function decodeText(response: ResponseBody): string {
   return new TextDecoder().decode(response.body)
 }
 
@@ -37,7 +39,7 @@ function validateRoot<Root>(document: unknown, rootSchema: z.ZodType<Root>, text
 }
 
 /** Parses a JSON body. `rootSchema` should leave records unvalidated, so one bad record rejects only itself. */
-export function decodeJson<Root>(response: ProviderResponse, rootSchema: z.ZodType<Root>): Root {
+export function decodeJson<Root>(response: ResponseBody, rootSchema: z.ZodType<Root>): Root {
   const text = decodeText(response)
   let document: unknown
   try {
@@ -53,7 +55,7 @@ export function decodeJson<Root>(response: ProviderResponse, rootSchema: z.ZodTy
  * get an `@` prefix, and the elements named in `repeatedElements` are always arrays.
  */
 export function decodeXml<Root>(
-  response: ProviderResponse,
+  response: ResponseBody,
   rootSchema: z.ZodType<Root>,
   repeatedElements: string[],
 ): Root {

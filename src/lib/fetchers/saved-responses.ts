@@ -1,5 +1,9 @@
 import type { Checkpoint, FetchContext } from './types'
 
+export interface SavedResponseContext extends FetchContext {
+  countUnreadBodies(): number
+}
+
 /** A checkpoint that lasts only as long as the process. */
 export function createMemoryCheckpoint(): Checkpoint {
   const checkpoint: Checkpoint = {
@@ -12,13 +16,14 @@ export function createMemoryCheckpoint(): Checkpoint {
 }
 
 /** Creates a context that answers a fetcher's requests, in order, from `bodies`. It uses no network. */
-export function createSavedResponseContext(bodies: Uint8Array[], now: Date): FetchContext {
+export function createSavedResponseContext(bodies: Uint8Array[], now: Date): SavedResponseContext {
   let requestCount = 0
   return {
     baseUrl: 'https://saved-responses.invalid',
     credential: 'unused',
     now,
     checkpoint: createMemoryCheckpoint(),
+    countUnreadBodies: () => bodies.slice(requestCount).length,
     sendRequest: async ({ url, method = 'GET' }) => {
       const body = bodies.at(requestCount++)
       if (!body) {
