@@ -3,7 +3,7 @@ import { ProviderRequestError } from './request-error'
 
 const USER_AGENT = 'Southerly/0.1 (independent Australian air quality and fire information service)'
 const MAX_BODY_MEGABYTES = 64
-const MAX_BODY_BYTES = MAX_BODY_MEGABYTES * 1024 * 1024
+export const MAX_BODY_BYTES = MAX_BODY_MEGABYTES * 1024 * 1024
 const MAX_REDIRECT_COUNT = 5
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308]
 const METHOD_PRESERVING_STATUSES = [307, 308]
