@@ -8,6 +8,28 @@ const nextConfig: NextConfig = {
   typescript: { ignoreBuildErrors: true },
   // Request URLs contain coordinates, which must stay out of logs.
   logging: { incomingRequests: false },
+  // The route wrapper compresses API responses, and caches the result where it can.
+  compress: false,
+  redirects: async () => [{ source: '/', destination: '/status', permanent: false }],
+  // Any origin may call the API, because it uses no cookies.
+  headers: async () => [
+    {
+      source: '/(.*)',
+      headers: [
+        { key: 'Access-Control-Allow-Origin', value: '*' },
+        { key: 'Access-Control-Expose-Headers', value: 'ETag, Retry-After' },
+      ],
+    },
+    {
+      source: '/(.*)',
+      has: [{ type: 'header', key: 'Access-Control-Request-Method' }],
+      headers: [
+        { key: 'Access-Control-Allow-Methods', value: 'GET, PUT, POST, DELETE' },
+        { key: 'Access-Control-Allow-Headers', value: 'Content-Type, If-None-Match, X-Install-Id' },
+        { key: 'Access-Control-Max-Age', value: '86400' },
+      ],
+    },
+  ],
 }
 
 export default nextConfig

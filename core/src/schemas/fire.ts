@@ -63,5 +63,8 @@ export const fireDetailSchema = fireEventSchema.extend({
   timeZone: z.string(),
   /** Changes of kind, level, status or action, oldest first. */
   revisions: z.array(fireRevisionSchema),
+  /** Both are present if the request has `lat` and `lon`. */
+  distanceKm: nearbyFireSchema.shape.distanceKm.optional(),
+  bearingDegrees: nearbyFireSchema.shape.bearingDegrees.optional(),
 })
 export type FireDetail = z.infer<typeof fireDetailSchema>

@@ -3,6 +3,16 @@ import type { z } from 'zod'
 import { logger } from '../logger'
 import { describeValidationError } from '../validation'
 
+/**
+ * The codes of socket errors, of the driver's connection and timeout errors, and of the SQLSTATE
+ * classes 08 (connection), 53 (insufficient resources) and 57 (shutdown, start-up or cancellation).
+ */
+const DATABASE_UNAVAILABLE_CODES = [
+  /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/,
+  /^(CONNECTION_(CLOSED|ENDED|DESTROYED)|(CONNECT|QUERY)_TIMEOUT)$/,
+  /^(08|53|57)\w{3}$/,
+]
+
 /** An error whose code and message are sent to the client. */
 export class ApiError extends Error {
   constructor(
@@ -23,13 +33,23 @@ export function parseInput<Input>(schema: z.ZodType<Input>, input: unknown): Inp
   return result.data
 }
 
-export function createErrorResponse(error: unknown): Response {
-  if (!(error instanceof ApiError)) {
-    logger.error({ err: error }, 'Request failed')
-    return createErrorResponse(
-      new ApiError(500, 'internal_error', 'The server could not complete the request'),
-    )
-  }
+export function isDatabaseUnavailable(error: unknown): boolean {
+  const code = error instanceof Error && 'code' in error ? String(error.code) : ''
+  return DATABASE_UNAVAILABLE_CODES.some((pattern) => pattern.test(code))
+}
+
+function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error
+  logger.error({ err: error }, 'Request failed')
+  return isDatabaseUnavailable(error)
+    ? new ApiError(503, 'database_unavailable', 'The server cannot reach its database', {
+        'Retry-After': '5',
+      })
+    : new ApiError(500, 'internal_error', 'The server could not complete the request')
+}
+
+export function createErrorResponse(cause: unknown): Response {
+  const error = toApiError(cause)
   const body: ApiErrorBody = { error: { code: error.code, message: error.message } }
   return Response.json(body, {
     status: error.status,

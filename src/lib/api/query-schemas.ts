@@ -13,6 +13,16 @@ export const pointQuerySchema = z.object({
   lon: numberParameterSchema.pipe(coordinatesSchema.shape.lon),
 })
 
+/** Both coordinates, or null if the query has neither. */
+export const optionalPointQuerySchema = z.preprocess(
+  (query: Record<string, string>) => ('lat' in query || 'lon' in query ? query : null),
+  pointQuerySchema.nullable(),
+)
+
+export const monitorQuerySchema = z.object({
+  monitorId: z.string('is required').trim().min(1, 'is required'),
+})
+
 export const radiusQuerySchema = pointQuerySchema.extend({
   radiusKm: numberParameterSchema.pipe(radiusKmSchema).default(DEFAULT_WATCH_SETTINGS.radiusKm),
 })

@@ -1,6 +1,7 @@
+import { refreshSnapshot } from '../conditions/database-snapshot'
 import type { Database } from '../db/client'
 import { getApiDatabase } from './database'
-import { createErrorResponse } from './errors'
+import { ApiError, createErrorResponse } from './errors'
 import { createJsonResponse } from './response'
 
 export const CACHE_POLICIES = {
@@ -9,8 +10,12 @@ export const CACHE_POLICIES = {
   hourlyData: 'public, max-age=0, s-maxage=60, must-revalidate',
   reference: 'public, max-age=0, s-maxage=3600',
   immutable: 'public, max-age=31536000, immutable',
+  uncached: 'no-store',
+  /** An installation's own data, which is read from the database and not from in-process copies. */
   private: 'private, no-store',
 } as const
+
+const MAX_PARAMETER_LENGTH = 200
 
 export interface RouteContext {
   request: Request
@@ -27,9 +32,25 @@ export type RouteHandler = (
   segment?: { params: Promise<Record<string, string>> },
 ) => Promise<Response>
 
+function assertWellFormed(parameters: Record<string, string>): void {
+  for (const [name, value] of Object.entries(parameters)) {
+    if (value.length > MAX_PARAMETER_LENGTH) {
+      throw new ApiError(
+        400,
+        'invalid_input',
+        `${name}: must have at most ${MAX_PARAMETER_LENGTH} characters`,
+      )
+    }
+    if (value.includes('\0')) {
+      throw new ApiError(400, 'invalid_input', `${name}: must not contain a NUL character`)
+    }
+  }
+}
+
 /**
  * Wraps `handleRequest` with the serialisation, ETags and error format that all routes share.
- * A returned `Response` is passed through.
+ * A returned `Response` is passed through. Unless `cachePolicy` is `private`, the in-process copies
+ * that the handler reads reflect every transaction committed before the request.
  */
 export function defineRoute(
   cachePolicy: keyof typeof CACHE_POLICIES,
@@ -37,13 +58,16 @@ export function defineRoute(
 ): RouteHandler {
   return async (request, segment) => {
     try {
-      const result = await handleRequest({
-        request,
-        query: Object.fromEntries(new URL(request.url).searchParams),
-        params: (await segment?.params) ?? {},
-        sql: getApiDatabase(),
-        now: new Date(),
-      })
+      const query = Object.fromEntries(new URL(request.url).searchParams)
+      const params = (await segment?.params) ?? {}
+      assertWellFormed(query)
+      assertWellFormed(params)
+
+      const isPrivate = cachePolicy === 'private'
+      const sql = getApiDatabase(isPrivate ? 'private' : 'public')
+      if (!isPrivate) await refreshSnapshot(sql)
+
+      const result = await handleRequest({ request, query, params, sql, now: new Date() })
       return result instanceof Response
         ? result
         : createJsonResponse(request, result, CACHE_POLICIES[cachePolicy])

@@ -6,16 +6,18 @@ import {
   type SourceStatus,
 } from '@southerly/core'
 import type { Database } from '../db/client'
-import { selectSourceStates, type SourceState } from '../db/source-states'
+import type { SourceState } from '../db/source-states'
 import { SOURCES } from '../sources/catalog'
 import type { SourceDefinition } from '../sources/types'
-import { createDatasetCache } from './dataset-cache'
+import { getSnapshot } from './database-snapshot'
 
-/** Returns the stored state of each source, keyed by source id. */
-export const getSourceStates = createDatasetCache('sources', async (sql) => {
-  const states = await selectSourceStates(sql)
-  return new Map(states.map((state) => [state.sourceId, state]))
-})
+/**
+ * Returns the stored state of each source, keyed by source id. Call it before, not after, the getter
+ * of the data that it dates: the data is then at least as new as the states.
+ */
+export async function getSourceStates(sql: Database): Promise<Map<string, SourceState>> {
+  return (await getSnapshot(sql)).sourceStates
+}
 
 function isOlderThan(instant: Date, minutes: number, now: Date): boolean {
   return now.getTime() - instant.getTime() > minutes * MINUTE_MS

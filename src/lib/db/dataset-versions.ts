@@ -2,6 +2,9 @@ import type { Queryable } from './client'
 
 export type Dataset = 'sources' | 'air' | 'fires' | 'forecasts' | 'hotspots'
 
+/** Every public read starts with the version query, so this timeout detects a hung database. */
+const VERSION_QUERY_TIMEOUT_MS = 3000
+
 /** Call this last in the transaction that changes the dataset: it locks the dataset's row until commit. */
 export async function incrementDatasetVersion(sql: Queryable, dataset: Dataset): Promise<void> {
   await sql`
@@ -11,6 +14,7 @@ export async function incrementDatasetVersion(sql: Queryable, dataset: Dataset):
 
 export async function selectDatasetVersions(sql: Queryable): Promise<Map<Dataset, string>> {
   const rows = await sql<{ dataset: Dataset; version: string }[]>`
-    select dataset, version from dataset_versions`
+    select dataset, version from dataset_versions
+  `.signal(AbortSignal.timeout(VERSION_QUERY_TIMEOUT_MS))
   return new Map(rows.map(({ dataset, version }) => [dataset, version]))
 }

@@ -63,8 +63,12 @@ export const listRegions = memoizeValue((): Region[] =>
 
 const getLocalityIndex = memoizeValue(() => createPointIndex(listLocalities()))
 
-export function findNearestLocality(point: Coordinates): ZonedLocality {
-  const nearest = getLocalityIndex().findNearest(point)
+/** Searches only `state`, if given. */
+export function findNearestLocality(point: Coordinates, state?: StateCode): ZonedLocality {
+  const nearest = getLocalityIndex().findNearest(
+    point,
+    (locality) => state === undefined || locality.state === state,
+  )
   if (nearest === null) throw new Error('The gazetteer has no localities')
   return nearest.item
 }

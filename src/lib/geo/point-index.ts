@@ -11,8 +11,8 @@ export interface Neighbor<Item> {
 }
 
 export interface PointIndex<Item> {
-  /** Returns null only if the index is empty. */
-  findNearest(origin: Coordinates): Neighbor<Item> | null
+  /** Returns null if no item satisfies `isEligible`. */
+  findNearest(origin: Coordinates, isEligible?: (item: Item) => boolean): Neighbor<Item> | null
   /** Nearest first. The radius is inclusive. */
   findWithinRadius(origin: Coordinates, radiusKm: number): Neighbor<Item>[]
 }
@@ -33,10 +33,17 @@ export function createPointIndex<Item extends Coordinates>(items: Item[]): Point
       .sort((first, second) => first.distanceKm - second.distanceKm)
   }
 
-  function findNearest(origin: Coordinates): Neighbor<Item> {
+  function findNearest(
+    origin: Coordinates,
+    isEligible: (item: Item) => boolean = () => true,
+  ): Neighbor<Item> | null {
     // The nearest item in degrees gives an upper bound on the nearest distance in kilometres.
-    const [candidateIndex] = tree.neighbors(origin.lon, origin.lat, 1)
-    return findWithinRadius(origin, computeDistanceKm(origin, items[candidateIndex]))[0]
+    const [candidateIndex] = tree.neighbors(origin.lon, origin.lat, 1, Infinity, (index) =>
+      isEligible(items[index]),
+    )
+    if (candidateIndex === undefined) return null
+    const neighbors = findWithinRadius(origin, computeDistanceKm(origin, items[candidateIndex]))
+    return neighbors.find(({ item }) => isEligible(item)) ?? null
   }
 
   return { findNearest, findWithinRadius }

@@ -1,0 +1,14 @@
+import { ApiError, createErrorResponse } from '@/lib/api/errors'
+
+function rejectPath(): Response {
+  return createErrorResponse(new ApiError(404, 'not_found', 'The API has no such path'))
+}
+
+export {
+  rejectPath as DELETE,
+  rejectPath as GET,
+  rejectPath as PATCH,
+  rejectPath as POST,
+  rejectPath as PUT,
+}
+export { OPTIONS } from '@/lib/api/unsupported-methods'
