@@ -15,7 +15,7 @@ export function formatInZone(
 }
 
 /** Escapes text for HTML or XML. */
-export function escapeMarkup(text: string = ''): string {
+export function escapeMarkup(text: string): string {
   return String(html`${text}`)
 }
 
@@ -30,4 +30,12 @@ export function getAction({ action, kind, warningLevel }: ScenarioFire): string 
   if (kind === 'smokeNotice') return 'Avoid Smoke'
   if (warningLevel === 'emergency') return 'Leave Immediately'
   return warningLevel === 'watchAndAct' ? 'Prepare to Leave' : 'Stay Informed'
+}
+
+/** Formats plain text as HTML paragraphs with line breaks. */
+export function formatHtmlParagraphs(text: string = ''): string {
+  return escapeMarkup(text)
+    .split('\n\n')
+    .map((paragraph) => `<p>${paragraph.replaceAll('\n', '<br>')}</p>`)
+    .join('')
 }

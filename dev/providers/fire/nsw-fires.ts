@@ -2,7 +2,7 @@ import { Hono } from 'hono'
 import type { Scenario, ScenarioFire } from '../scenario'
 import { escapeMarkup, formatInZone, formatLevel } from './formatting'
 import { getFireNumber } from './identifiers'
-import { buildArea, buildFeature, buildMarker } from './shapes'
+import { buildArea, buildFeature, buildMarker, computeHectares } from './shapes'
 import { buildFiller, listSourceFires } from './source-fires'
 
 function renderGeometry(fire: ScenarioFire): object {
@@ -23,7 +23,7 @@ function renderItem(fire: ScenarioFire, type: string): object {
     `STATUS: ${fire.status ?? (fire.kind === 'warning' ? 'Out of control' : 'Under control')}`,
     `TYPE: ${type}`,
     'FIRE: Yes',
-    `SIZE: ${Math.round(100 * Math.PI * (fire.areaRadiusKm ?? 0) ** 2)} ha`,
+    `SIZE: ${computeHectares(fire)} ha`,
     ...(fire.text ? [`MAJOR FIRE UPDATE: ${fire.text}`] : []),
     'RESPONSIBLE AGENCY: Rural Fire Service',
     `UPDATED: ${formatInZone(fire.updatedAt, 'Australia/Sydney', 'd MMM yyyy HH:mm')}`,
@@ -35,7 +35,7 @@ function renderItem(fire: ScenarioFire, type: string): object {
     guid: `https://incidents.rfs.nsw.gov.au/api/v1/incidents/${getFireNumber(fire)}`,
     guid_isPermaLink: 'true',
     pubDate: formatInZone(fire.updatedAt, 'UTC', 'dd/MM/yyyy h:mm:ss a'),
-    description: lines.map(escapeMarkup).join(' <br />'),
+    description: escapeMarkup(lines.join('\n')).replaceAll('\n', ' <br />'),
   })
 }
 

@@ -73,3 +73,7 @@ export function formatOutline(fire: ScenarioFire): string {
 export function buildFeature(geometry: object | null, properties: object): object {
   return { type: 'Feature', geometry, properties }
 }
+
+export function computeHectares({ areaRadiusKm = 0 }: ScenarioFire): number {
+  return Math.round(100 * Math.PI * areaRadiusKm ** 2)
+}

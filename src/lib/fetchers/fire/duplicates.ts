@@ -39,8 +39,12 @@ function mergeGeometries(records: FireRecord[]): Geometry {
 
 function mergeRecords(records: FireRecord[]): FireRecord {
   if (records.length === 1) return records[0]
-  const areaType = records.find((record) => record.areaType !== null)?.areaType ?? null
-  return { ...records[0], geometry: mergeGeometries(records), areaType }
+  return {
+    ...records[0],
+    description: records.find((record) => record.description !== null)?.description ?? null,
+    geometry: mergeGeometries(records),
+    areaType: records.find((record) => record.areaType !== null)?.areaType ?? null,
+  }
 }
 
 /**

@@ -56,3 +56,8 @@ export function formatLabelledLines(valuesByLabel: Record<string, string>): stri
     .map(([label, value]) => `${label}: ${value}`)
     .join('\n')
 }
+
+/** Splits a headline such as "Bushfire Advice - Hall - Stay Informed" at its spaced dashes. */
+export function splitHeadline(headline: string): string[] {
+  return collapseWhitespace(headline).split(/ [-–] /)
+}

@@ -72,7 +72,8 @@ function classifyMessage({ category1, category2, cap, text }: Properties): Class
   const isToxicFire = normalizeTerm(cap?.category) === 'cbrne' && VEGETATION_FIRE_PATTERN.test(text)
   const isFire = isToxicFire || normalizeTerm(category2) === 'fire'
   if (/^community/i.test(category1)) return isFire ? INCIDENT : IGNORED
-  return classifyWarning(isFire ? 'Fire' : `${category2} ${cap?.event ?? ''}`, category1)
+  const type = isFire ? 'Fire' : [category2, cap?.category, cap?.event].join(' ')
+  return classifyWarning(type, category1)
 }
 
 function classifyItem({ properties }: Item): Classification {
