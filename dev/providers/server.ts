@@ -1,7 +1,8 @@
 import { getRequestListener, type HttpBindings } from '@hono/node-server'
 import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response'
 import { Hono } from 'hono'
-import { SOURCES } from '@/lib/sources/catalog'
+import { readProviderSettings, type ProviderSettings } from '@/lib/config'
+import { getSource, SOURCES } from '@/lib/sources/catalog'
 import { listenOnLoopback, type RunningServer } from '../listen'
 import { writeFault } from './faults'
 import type { Scenario } from './scenario'
@@ -17,6 +18,17 @@ export function buildProviderEnvironment(providerUrl: string): Record<string, st
     PROVIDER_BASE_URL: providerUrl,
     ...Object.fromEntries(variables.map((variable) => [variable, STAND_IN_CREDENTIAL])),
   }
+}
+
+/** Returns the worker's `providers` option for the provider server at `providerUrl`. */
+export function buildStandInProviders(
+  providerUrl: string,
+  sourceIds: string[],
+): Record<string, ProviderSettings> {
+  const environment = buildProviderEnvironment(providerUrl)
+  return Object.fromEntries(
+    sourceIds.map((sourceId) => [sourceId, readProviderSettings(environment, getSource(sourceId))]),
+  )
 }
 
 /** Serves each stand-in under `/<source-id>`, after the scenario's faults and raw bodies. */

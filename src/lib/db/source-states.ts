@@ -1,4 +1,4 @@
-import type { JSONValue } from 'postgres'
+import type postgres from 'postgres'
 import type { Queryable, Transaction } from './client'
 
 export interface SourceState {
@@ -20,10 +20,13 @@ export async function selectSourceStates(sql: Queryable): Promise<SourceState[]>
     from source_states`
 }
 
-export type PollSummary = Pick<
-  SourceState,
-  'builtAt' | 'newestItemAt' | 'rejectedCount' | 'isIncomplete'
->
+/** The health fields of a successful poll. An undefined time keeps the stored one. */
+export interface PollSummary {
+  builtAt: Date | null | undefined
+  newestItemAt: Date | null | undefined
+  rejectedCount: number
+  isIncomplete: boolean
+}
 
 /**
  * Takes the source's advisory lock until the transaction or its connection ends. Returns false if
@@ -62,8 +65,8 @@ export async function recordPollSuccess(
     lastAttemptAt: now,
     lastSuccessAt: now,
     lastError: null,
-    builtAt,
-    newestItemAt,
+    ...(builtAt !== undefined && { builtAt }),
+    ...(newestItemAt !== undefined && { newestItemAt }),
     rejectedCount,
     isIncomplete,
   })
@@ -97,6 +100,6 @@ export async function saveCheckpoint(
 ): Promise<void> {
   await sql`
     insert into source_states (source_id, checkpoint)
-    values (${sourceId}, ${sql.json(value as JSONValue)})
+    values (${sourceId}, ${sql.json(value as postgres.JSONValue)})
     on conflict (source_id) do update set checkpoint = excluded.checkpoint`
 }

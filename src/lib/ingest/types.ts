@@ -1,15 +1,12 @@
 import type { FireEvent, Observation } from '@southerly/core'
 import type { Database, Transaction } from '../db/client'
 import type { Dataset } from '../db/dataset-versions'
+import type { PollSummary } from '../db/source-states'
 import type { FetchContext } from '../fetchers/types'
 import type { SourceDefinition } from '../sources/types'
 
 /** The outcome of a poll's network phase. */
-export interface FetchedPoll {
-  builtAt: Date | null
-  newestItemAt: Date | null
-  rejectedCount: number
-  isIncomplete: boolean
+export interface FetchedPoll extends PollSummary {
   /**
    * Writes the data and its alerts in the poll's transaction. `now` is the time after the fetch.
    * Returns the datasets that changed.
