@@ -59,7 +59,7 @@ describe('feed:read', () => {
     ])
 
     expect(JSON.parse(stdout)).toMatchObject({
-      events: [{ title: 'Sample Ridge', distanceKm: expect.closeTo(11.12) }],
+      events: [{ warningLevel: 'watchAndAct', distanceKm: expect.closeTo(11.12) }],
       rejected: [],
     })
   })
