@@ -1,6 +1,7 @@
 export * from './air-summary'
 export * from './bands'
 export * from './colors'
+export * from './conditions-summary'
 export * from './fire-summary'
 export * from './fires'
 export * from './forecast-summary'
