@@ -1,0 +1,14 @@
+// Fast Refresh requires this import to come first.
+import '@expo/metro-runtime'
+import { Root } from '@southerly/app/Root'
+import { registerRootComponent } from 'expo'
+import { PhoneFrame } from './PhoneFrame'
+import { createBrowserServices } from './services'
+
+const services = createBrowserServices()
+
+registerRootComponent(() => (
+  <PhoneFrame>
+    <Root services={services} />
+  </PhoneFrame>
+))

@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import type { Services } from '@/lib/services'
+import { showToast } from '@/lib/toast'
+import { browserCacheFiles } from './cache-files'
+import { DEV_SETTINGS } from './settings'
+
+export function createBrowserServices(): Services {
+  return {
+    apiUrl: DEV_SETTINGS.apiUrl,
+    keyValueStorage: AsyncStorage,
+    cacheFiles: browserCacheFiles,
+    openSystemSettings: async () => showToast('On a phone, this opens the system settings.'),
+    shareText: async (text) => {
+      await navigator.clipboard.writeText(text)
+      showToast('Copied. On a phone, this opens the share sheet.')
+    },
+  }
+}

@@ -1,0 +1,17 @@
+export interface DevSettings {
+  apiUrl: string
+  /** The base URL of the local push channel. Empty if there is none. */
+  pushUrl: string
+  hasSampleData: boolean
+}
+
+declare global {
+  /** Set by browser tests, which run one export against many servers. */
+  var devSettingsOverride: DevSettings | undefined
+}
+
+export const DEV_SETTINGS: DevSettings = globalThis.devSettingsOverride ?? {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
+  pushUrl: process.env.EXPO_PUBLIC_PUSH_URL ?? '',
+  hasSampleData: process.env.EXPO_PUBLIC_HAS_SAMPLE_DATA !== 'false',
+}

@@ -1,0 +1,25 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { PlaceCardList } from '@/components/home/PlaceCardList'
+import { IconButton } from '@/components/IconButton'
+import { TabScreen } from '@/components/Screen'
+import { useAllConditions } from '@/lib/hooks/useConditions'
+
+export default function HomeRoute(): ReactNode {
+  const states = useAllConditions()
+  return (
+    <TabScreen
+      title="Southerly"
+      states={states}
+      actions={
+        <IconButton
+          icon="add"
+          accessibilityLabel="Add a place"
+          onPress={() => router.push('/search')}
+        />
+      }
+    >
+      <PlaceCardList states={states} />
+    </TabScreen>
+  )
+}

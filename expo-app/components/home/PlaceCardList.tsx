@@ -1,0 +1,44 @@
+import type { Conditions } from '@southerly/core'
+import type { ReactNode } from 'react'
+import { FlatList } from 'react-native'
+import { useLocationTracking } from '@/lib/hooks/useCurrentLocation'
+import { useRefreshControl } from '@/lib/hooks/useRefreshControl'
+import type { ResourceState } from '@/lib/hooks/useResource'
+import { useUserData } from '@/lib/hooks/useUserData'
+import { CardErrorBoundary } from '../Card'
+import { NoPlacesMessage } from '../NoPlacesMessage'
+import { SCREEN_CONTENT_STYLE } from '../Screen'
+import { PlaceCard } from './PlaceCard'
+
+/** The number of cards that fills the first frame on a tall phone. */
+const INITIAL_CARD_COUNT = 3
+
+/** `states` holds the conditions of each place, in the order of the stored places. */
+export function PlaceCardList({ states }: { states: ResourceState<Conditions>[] }): ReactNode {
+  const { places } = useUserData()
+  const { isPositionOutdated } = useLocationTracking()
+  const refreshControl = useRefreshControl()
+  return (
+    <FlatList
+      data={places}
+      initialNumToRender={INITIAL_CARD_COUNT}
+      refreshControl={refreshControl}
+      contentContainerStyle={SCREEN_CONTENT_STYLE}
+      ListEmptyComponent={
+        <NoPlacesMessage message="See its air now, the next 48 hours and the fires near it." />
+      }
+      renderItem={({ item: place, index }) => (
+        <CardErrorBoundary>
+          <PlaceCard
+            place={place}
+            title={
+              place.isCurrentLocation && isPositionOutdated ? 'Last known location' : place.name
+            }
+            conditions={states[index].data}
+            failure={states[index].failure}
+          />
+        </CardErrorBoundary>
+      )}
+    />
+  )
+}

@@ -1,0 +1,20 @@
+export const EMERGENCY_NUMBER = '000'
+
+export const WORDING = {
+  disclaimer:
+    'Independent information, not an official warning or health-advice service. Follow your state or territory authorities.',
+  emergencyLine: `In an emergency call ${EMERGENCY_NUMBER}.`,
+  independentService:
+    'Southerly is an independent information service. It is not an official emergency-warning or health-advice service, and it issues no warnings of its own.',
+  followAuthorities: 'Follow your state or territory emergency and health authorities.',
+  coverageNote: 'Coverage and update times differ by source.',
+  pm25Note:
+    'PM2.5 counts fine particles from all sources. It does not link smoke to any particular fire.',
+  forecastNote: 'Research forecasts of total PM2.5. They are not official forecasts.',
+  hotspotNote: 'Satellite detections; may not be fires',
+  outsideCoverage: 'Outside coverage',
+  placeLimit: '20 places maximum',
+  placeRemoved: 'Place removed',
+  noLongerListed: 'No longer listed by the agency',
+  notificationsOff: 'Notifications are off in system settings',
+} as const

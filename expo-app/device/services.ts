@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { openSettings } from 'expo-linking'
+import { Share } from 'react-native'
+import type { Services } from '@/lib/services'
+import { createCacheFiles } from './cache-files'
+
+export function createDeviceServices(): Services {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built')
+  return {
+    apiUrl,
+    keyValueStorage: AsyncStorage,
+    cacheFiles: createCacheFiles(),
+    openSystemSettings: openSettings,
+    shareText: async (text) => {
+      await Share.share({ message: text })
+    },
+  }
+}

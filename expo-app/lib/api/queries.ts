@@ -1,0 +1,38 @@
+import { QueryClient, type UseQueryOptions } from '@tanstack/react-query'
+import { MINUTE_MS } from '@southerly/core'
+import type { ApiClient, Resource } from './client'
+import type { CacheEntry } from './response-cache'
+
+/** A screen that opens refetches data older than this fraction of its refresh interval. */
+const STALE_INTERVAL_FRACTION = 0.25
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // Requests run while offline and are not retried, so a failure shows the banner at once.
+        networkMode: 'always',
+        retry: false,
+        refetchOnReconnect: 'always',
+        refetchOnWindowFocus: 'always',
+      },
+    },
+  })
+}
+
+/** Builds the query for `resource`. It starts from the file cache and revalidates at once. */
+export function createResourceQuery<Data>(
+  api: ApiClient,
+  resource: Resource<Data>,
+): UseQueryOptions<CacheEntry<Data>> {
+  const { path, refreshIntervalMs } = resource
+  return {
+    queryKey: [path],
+    queryFn: ({ signal }) => api.fetchResource(resource, signal),
+    initialData: () => api.readCachedResource(resource) ?? undefined,
+    initialDataUpdatedAt: 0,
+    staleTime: refreshIntervalMs * STALE_INTERVAL_FRACTION,
+    refetchInterval: (query) =>
+      query.state.error ? Math.min(refreshIntervalMs, MINUTE_MS) : refreshIntervalMs,
+  }
+}

@@ -1,0 +1,28 @@
+/** The subset of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>
+  setItem(key: string, value: string): Promise<void>
+  removeItem(key: string): Promise<void>
+}
+
+/** A directory of cache files. Reads are synchronous, so a screen's first render has its data. */
+export interface CacheFiles {
+  readText(name: string): string | null
+  /** Replaces the file atomically. Throws if storage is full. */
+  writeText(name: string, text: string): void
+  deleteFile(name: string): void
+  listFiles(): { name: string; modifiedAtMs: number }[]
+}
+
+/** The services that load and store data. Background tasks use them without a screen. */
+export interface DataServices {
+  apiUrl: string
+  keyValueStorage: KeyValueStorage
+  cacheFiles: CacheFiles
+}
+
+/** Everything platform-specific. The entry point passes an implementation to `Root`. */
+export interface Services extends DataServices {
+  openSystemSettings(): Promise<void>
+  shareText(text: string): Promise<void>
+}
