@@ -68,6 +68,11 @@ export default defineConfig(
     files: ['expo-app/**/*.js', 'expo-app/**/*.test.{ts,tsx}', 'expo-app/test/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+  {
+    files: ['test/browser/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   restrictImports(['core/**'], [toolingImports, appImports, serverImports, platformImports]),
   restrictImports(['src/**', 'scripts/**'], [toolingImports, appImports]),
   restrictImports(['expo-app/**'], [toolingImports, serverImports, expoPushImports, deviceImports]),

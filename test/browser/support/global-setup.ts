@@ -1,0 +1,7 @@
+import { buildWebExport } from '../../../dev/browser/web-export'
+
+/** `SKIP_BUILD=app`, `api` or `app,api` reuses the previous build. */
+export default async function buildTestTargets() {
+  const skippedTargets = process.env.SKIP_BUILD?.split(',') ?? []
+  if (!skippedTargets.includes('app')) await buildWebExport()
+}
