@@ -1,5 +1,4 @@
 import type { Position, StateCode } from '@southerly/core'
-import type { BoundingBox } from './sphere'
 
 // Neighbours share each border's vertices, so the outlines leave no gap between them.
 
@@ -22,37 +21,19 @@ const NT_SA_BORDER: Position[] = [[129, -26], [132, -26], [135, -26], [138, -26]
 // prettier-ignore
 const TAS_VIC_BORDER: Position[] = [[141, -39.2], [144, -39.2], [146.4, -39.2], [149, -39.2], [152, -39.2]]
 
-function buildBoxOutline([west, south, east, north]: BoundingBox): Position[] {
-  return [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-  ]
-}
-
-const LORD_HOWE_ISLAND = buildBoxOutline([158, -32.6, 160.2, -30.6])
-const MACQUARIE_ISLAND = buildBoxOutline([158, -55.5, 160, -54])
-const CHRISTMAS_ISLAND = buildBoxOutline([105, -11, 106.3, -10])
-const COCOS_ISLANDS = buildBoxOutline([96.3, -12.7, 97.4, -11.4])
-
-/** Coarse, unclosed outlines: within about 10 km of land borders, and far out to sea at coasts. */
+/** Coarse, unclosed outlines: within about 10 km of land borders, and out to sea beyond every island. */
 // prettier-ignore
-export const STATE_OUTLINES: Record<StateCode, Position[][]> = {
-  NSW: [[...NSW_VIC_BORDER, [155, -33], ...NSW_QLD_BORDER.toReversed()], LORD_HOWE_ISLAND],
-  VIC: [[...NSW_VIC_BORDER, ...TAS_VIC_BORDER.toReversed()]],
-  QLD: [[...NSW_QLD_BORDER, [156, -20], [151, -14], [145, -9], [138, -9], [138, -26], [141, -26]]],
-  SA: [[...NT_SA_BORDER, [141, -26], [141, -39.2], [135, -38], [129, -36]]],
-  WA: [
-    [[129, -9], [129, -36], [121, -37], [113, -36.5], [111, -26], [112, -20], [122, -11.5]],
-    CHRISTMAS_ISLAND,
-    COCOS_ISLANDS,
-  ],
-  TAS: [[...TAS_VIC_BORDER, [150.5, -45], [143, -45]], MACQUARIE_ISLAND],
-  NT: [[...NT_SA_BORDER, [138, -9], [129, -9]]],
-  ACT: [[
+export const STATE_OUTLINES: Record<StateCode, Position[]> = {
+  NSW: [...NSW_VIC_BORDER, [152, -39.2], [162, -39.2], [162, -28.17], ...NSW_QLD_BORDER.toReversed()],
+  VIC: [...NSW_VIC_BORDER, ...TAS_VIC_BORDER.toReversed()],
+  QLD: [...NSW_QLD_BORDER, [162, -28.17], [162, -8], [138, -8], [138, -26], [141, -26]],
+  SA: [...NT_SA_BORDER, [141, -26], [141, -45], [129, -45]],
+  WA: [[129, -8], [129, -45], [110, -45], [110, -8]],
+  TAS: [...TAS_VIC_BORDER, [162, -39.2], [162, -45], [141, -45]],
+  NT: [...NT_SA_BORDER, [138, -8], [129, -8]],
+  ACT: [
     [149.12, -35.12], [149.25, -35.22], [149.4, -35.32], [149.21, -35.35], [149.14, -35.43],
     [149.15, -35.59], [149.09, -35.6], [149.1, -35.81], [149.05, -35.92], [148.91, -35.85],
     [148.78, -35.68], [148.76, -35.49], [148.81, -35.31],
-  ]],
+  ],
 }

@@ -1,4 +1,4 @@
-import { STATE_CODES, type Coordinates, type StateCode } from '@southerly/core'
+import { STATE_CODES, type Coordinates } from '@southerly/core'
 import { FIRE_SOURCES } from '../sources/fire'
 import type { SourceDefinition } from '../sources/types'
 import { measureProximity, prepareGeometry } from './distance'
@@ -13,44 +13,49 @@ import {
 /** Absorbs the error of the coarse borders, in favour of listing a source. */
 const BORDER_TOLERANCE_KM = 5
 
-const STATE_AREAS = STATE_CODES.flatMap((state) =>
-  STATE_OUTLINES[state].map((outline) => {
-    const geometry = prepareGeometry({ type: 'Polygon', coordinates: [[...outline, outline[0]]] })
-    return { state, geometry, bounds: expandBoundingBox(geometry.bounds, BORDER_TOLERANCE_KM) }
-  }),
-)
+const STATE_AREAS = STATE_CODES.map((state) => {
+  const outline = STATE_OUTLINES[state]
+  const geometry = prepareGeometry({ type: 'Polygon', coordinates: [[...outline, outline[0]]] })
+  return { state, geometry, bounds: expandBoundingBox(geometry.bounds, BORDER_TOLERANCE_KM) }
+})
 
-function doBoundsIntersect([west, south, east, north]: BoundingBox, other: BoundingBox): boolean {
-  const [otherWest, otherSouth, otherEast, otherNorth] = other
-  return west <= otherEast && east >= otherWest && south <= otherNorth && north >= otherSouth
+type StateArea = (typeof STATE_AREAS)[number]
+
+/** Returns null if the boxes do not overlap. */
+function intersectBounds(first: BoundingBox, second: BoundingBox): BoundingBox | null {
+  const west = Math.max(first[0], second[0])
+  const south = Math.max(first[1], second[1])
+  const east = Math.min(first[2], second[2])
+  const north = Math.min(first[3], second[3])
+  return west <= east && south <= north ? [west, south, east, north] : null
 }
 
-/** Lists the sources of every state that touches both `bounds` and the circle. */
-function listSources(
-  bounds: BoundingBox,
-  center: Coordinates,
-  radiusKm: number,
-): SourceDefinition[] {
-  const states: (StateCode | null)[] = STATE_AREAS.filter(
-    (area) =>
-      doBoundsIntersect(area.bounds, bounds) &&
-      measureProximity(area.geometry, center).distanceKm <= radiusKm + BORDER_TOLERANCE_KM,
-  ).map((area) => area.state)
-  return FIRE_SOURCES.filter((source) => states.includes(source.state))
+function isWithinRadius(area: StateArea, center: Coordinates, radiusKm: number): boolean {
+  return measureProximity(area.geometry, center).distanceKm <= radiusKm + BORDER_TOLERANCE_KM
+}
+
+function listSourcesOfAreas(isIncluded: (area: StateArea) => boolean): SourceDefinition[] {
+  const areas = STATE_AREAS.filter(isIncluded)
+  return FIRE_SOURCES.filter((source) => areas.some((area) => area.state === source.state))
 }
 
 /** Lists the fire and burn sources whose coverage the circle touches. The NSW outline contains the ACT. */
 export function listCoveringSources(point: Coordinates, radiusKm: number): SourceDefinition[] {
-  return listSources(computeRadiusBounds(point, radiusKm), point, radiusKm)
+  const bounds = computeRadiusBounds(point, radiusKm)
+  return listSourcesOfAreas(
+    (area) =>
+      intersectBounds(area.bounds, bounds) !== null && isWithinRadius(area, point, radiusKm),
+  )
 }
 
 /** Lists the fire and burn sources for a map viewport. It may include a state just outside `bounds`. */
 export function listSourcesInBounds(bounds: BoundingBox): SourceDefinition[] {
-  const [west, south, east, north] = bounds
-  const center = { lat: (south + north) / 2, lon: (west + east) / 2 }
-  const cornerDistanceKm = Math.max(
-    computeDistanceKm(center, { lat: south, lon: west }),
-    computeDistanceKm(center, { lat: north, lon: west }),
-  )
-  return listSources(bounds, center, cornerDistanceKm)
+  return listSourcesOfAreas((area) => {
+    const overlap = intersectBounds(area.bounds, bounds)
+    if (overlap === null) return false
+    const [west, south, east, north] = overlap
+    const center = { lat: (south + north) / 2, lon: (west + east) / 2 }
+    // In the southern hemisphere a northern corner is the farthest from the centre.
+    return isWithinRadius(area, center, computeDistanceKm(center, { lat: north, lon: west }))
+  })
 }
