@@ -60,8 +60,8 @@ const alertSchema = z.looseObject({ msgType: textSchema, info: z.array(z.unknown
 export function listCapMessages(uncheckedAlert: unknown): unknown[] {
   const alert = alertSchema.safeParse(uncheckedAlert).data
   if (normalizeTerm(alert?.msgType) === 'cancel') return []
-  // A malformed alert is passed on, so that it is counted as rejected.
-  return alert?.info?.map((info) => ({ ...alert, info })) ?? [uncheckedAlert]
+  // A malformed alert gets an empty block, so that it is rejected under its key.
+  return (alert?.info ?? [{}]).map((info) => ({ ...alert, info }))
 }
 
 /** Returns '' if the message has no such parameter. */

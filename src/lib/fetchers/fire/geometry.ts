@@ -86,7 +86,8 @@ function hasArea(ring: Position[]): boolean {
 
 /** Returns null if the exterior is invalid. An exterior too short to have an area becomes points. */
 function readPolygonParts(coordinates: unknown): GeometryPart[] | null {
-  const [exterior = [], ...holes] = listElements(coordinates).map(readRing)
+  if (!Array.isArray(coordinates)) return null
+  const [exterior = [], ...holes] = coordinates.map(readRing)
   if (exterior === null) return null
   if (!hasArea(exterior)) return exterior.slice(0, 2).flatMap(readPointParts)
   const validHoles = holes.filter((hole) => hole !== null).filter(hasArea)

@@ -1,0 +1,40 @@
+import { expect, it } from 'vitest'
+import { isFinishedStatus, isTestTitle, parseWarningLevel } from './vocabulary'
+
+it.each(['Watch and Act', 'WATCH & ACT', ' watch_and_act '])('reads the level "%s"', (text) => {
+  expect(parseWarningLevel(text)).toBe('watchAndAct')
+})
+
+it.each(['Safe', 'COMPLETE', 'finished', 'Out', 'Out / Completed'])(
+  'treats "%s" as finished',
+  (status) => {
+    expect(isFinishedStatus(status)).toBe(true)
+  },
+)
+
+it.each(['Out of control', 'Under Control', 'Not safe', ''])(
+  'treats "%s" as unfinished',
+  (status) => {
+    expect(isFinishedStatus(status)).toBe(false)
+  },
+)
+
+it.each([
+  'TEST ONLY - Hall',
+  'Bushfire (test)',
+  'Bush Fire – TEST',
+  '***TEST*** Leave now',
+  'Test Emergency Warning',
+  'This is a test',
+])('treats "%s" as a test', (title) => {
+  expect(isTestTitle(title)).toBe(true)
+})
+
+it.each([
+  'TEST CREEK RD',
+  'Bush Fire – Test Fire Trail',
+  'Vehicle Test Track, Hillend',
+  'Protest Hill',
+])('treats "%s" as a place name', (title) => {
+  expect(isTestTitle(title)).toBe(false)
+})
