@@ -136,3 +136,33 @@ test('a full card has no serious accessibility violation', async ({ app, page, f
 
   await expectNoSeriousAxeViolations(page)
 })
+
+test('every capital shows a reading, three forecast peaks and fires on the real server', async ({
+  app,
+  page,
+  startStack,
+}) => {
+  const capitals = [
+    { name: 'Sydney', lat: -33.87, lon: 151.21 },
+    { name: 'Melbourne', lat: -37.81, lon: 144.96 },
+    { name: 'Brisbane', lat: -27.47, lon: 153.03 },
+    { name: 'Adelaide', lat: -34.93, lon: 138.6 },
+    { name: 'Perth', lat: -31.95, lon: 115.86 },
+    { name: 'Hobart', lat: -42.88, lon: 147.33 },
+    { name: 'Darwin', lat: -12.46, lon: 130.84 },
+    { name: 'Canberra', lat: -35.28, lon: 149.13 },
+  ]
+  const stack = await startStack({ hasSampleHistory: true })
+  await page.setViewportSize({ width: 390, height: 1600 })
+
+  await app.launch({
+    ...stack,
+    places: capitals.map((capital) => ({ ...capital, id: capital.name, watch: { radiusKm: 50 } })),
+  })
+
+  for (const { name } of capitals) {
+    const card = app.getPlaceCard(name)
+    await expect(card).toContainText(/PM2\.5 at .*\d+ fires? within 50 km/)
+    await expect(card.getByText(/^(Good|Fair|Poor|Very poor|Extremely poor)$/)).toHaveCount(4)
+  }
+})
