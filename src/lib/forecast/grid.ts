@@ -23,7 +23,7 @@ export interface ForecastRun {
 }
 
 function findAxisIndex({ start, step, count }: GridAxis, degrees: number): number | null {
-  const index = Math.round((degrees - start) / step)
+  const index = Math.floor((degrees - start) / step + 0.5)
   return index >= 0 && index < count ? index : null
 }
 

@@ -13,19 +13,20 @@ export interface HeldForecast {
   grid: ForecastGrid | null
 }
 
-/** The runs of the previous load by id, so that one model's new run does not reload the others. */
-const loadedRuns = new WeakMap<Database, Map<number, ForecastRun>>()
+interface LoadedRun extends ForecastRun {
+  id: number
+}
 
-const getRuns = createDatasetCache('forecasts', (sql) =>
+/** One model's new run does not reload the hours of the others. */
+const getRuns = createDatasetCache<LoadedRun[]>('forecasts', (sql, previousRuns = []) =>
   sql.begin('isolation level repeatable read read only', async (transaction) => {
-    const runsById = new Map<number, ForecastRun>()
+    const runs: LoadedRun[] = []
     for (const { id, model, runAt, latAxis, lonAxis } of await selectForecastRuns(transaction)) {
-      const loadedHours = loadedRuns.get(sql)?.get(id)?.grid.hours
+      const loadedHours = previousRuns.find((run) => run.id === id)?.grid.hours
       const hours = loadedHours ?? (await selectForecastHours(transaction, id))
-      runsById.set(id, { model, runAt, grid: { latAxis, lonAxis, hours } })
+      runs.push({ id, model, runAt, grid: { latAxis, lonAxis, hours } })
     }
-    loadedRuns.set(sql, runsById)
-    return [...runsById.values()]
+    return runs
   }),
 )
 
