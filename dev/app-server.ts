@@ -1,6 +1,6 @@
-import path from 'node:path'
 import { load } from 'cheerio'
-import { ROOT_DIRECTORY, startServerProcess, type ServerProcess } from './server-process'
+import { DEV_APP_DIRECTORY, EXPO_ENVIRONMENT } from './browser/web-export'
+import { startServerProcess, type ServerProcess } from './server-process'
 
 export interface AppServerOptions {
   port: number
@@ -18,13 +18,9 @@ export async function startAppServer(options: AppServerOptions): Promise<AppServ
   const url = `http://localhost:${options.port}`
   const server = await startServerProcess({
     command: ['expo', 'start', '--web', '--localhost', '--port', String(options.port)],
-    directory: path.join(ROOT_DIRECTORY, 'dev/app'),
+    directory: DEV_APP_DIRECTORY,
     variables: {
-      BROWSER: 'none',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      // Prevents the download of React Native DevTools.
-      EXPO_UNSTABLE_HEADLESS: '1',
+      ...EXPO_ENVIRONMENT,
       EXPO_PUBLIC_API_URL: options.apiUrl,
       EXPO_PUBLIC_PUSH_URL: options.pushUrl,
       EXPO_PUBLIC_HAS_SAMPLE_DATA: String(options.hasSampleData),

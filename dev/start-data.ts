@@ -7,6 +7,7 @@ import { buildStandInProviders, startProviderServer } from './providers/server'
 import { ALL_STAND_INS } from './providers/stand-ins'
 import type { StandInRegistry } from './providers/types'
 import { seedSampleHistory } from './sample-history'
+import { seedTasAirSamples } from './sample-history/tas-air'
 import { startDevWorker, type DevWorkerOptions } from './worker'
 
 type DataOptions = Pick<DevWorkerOptions, 'databaseUrl' | 'sql' | 'pushPort'>
@@ -26,6 +27,7 @@ export async function startSampleData(
   const providerServer = await startProviderServer(scenario, routes, providerPort)
   cleanups.add(() => providerServer.close())
 
+  await seedTasAirSamples(sql, scenario)
   const sourceIds = SOURCES.map((source) => source.id)
   const providers = buildStandInProviders(providerServer.url, sourceIds)
   const worker = await startDevWorker({ ...options, providers, getNow: scenario.getNow })

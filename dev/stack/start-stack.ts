@@ -8,6 +8,7 @@ import { Scenario } from '../providers/scenario'
 import { buildStandInProviders, startProviderServer } from '../providers/server'
 import { ALL_STAND_INS } from '../providers/stand-ins'
 import { seedSampleHistory } from '../sample-history'
+import { seedTasAirSamples } from '../sample-history/tas-air'
 import { startDevWorker, type DevWorker } from '../worker'
 
 export interface StackOptions {
@@ -49,6 +50,7 @@ export function startStack({
     const providerServer = await startProviderServer(scenario, ALL_STAND_INS)
     cleanups.add(() => providerServer.close())
 
+    if (sourceIds.includes('tas-air')) await seedTasAirSamples(sql, scenario)
     const worker = await startDevWorker({
       databaseUrl,
       sql,
