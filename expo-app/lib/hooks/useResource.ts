@@ -14,7 +14,7 @@ export interface ResourceState<Data> {
   refetch(): Promise<unknown>
 }
 
-function toResourceState<Data>({
+export function toResourceState<Data>({
   data: entry,
   error,
   refetch,
