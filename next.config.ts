@@ -11,8 +11,6 @@ const nextConfig: NextConfig = {
   typescript: { ignoreBuildErrors: true },
   // Request URLs contain coordinates, which must stay out of logs.
   logging: { incomingRequests: false },
-  // The route wrapper compresses API responses, and caches the result where it can.
-  compress: false,
   redirects: async () => [{ source: '/', destination: '/status', permanent: false }],
   // Any origin may call the API, because it uses no cookies.
   headers: async () => [

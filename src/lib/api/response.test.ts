@@ -1,8 +1,5 @@
-import { gunzipSync } from 'node:zlib'
 import { expect, test } from 'vitest'
 import { createJsonResponse } from './response'
-
-const LARGE_VALUE = Array(500).fill('µg/m³')
 
 function createResponse(value, headers = {}, method = 'GET') {
   return createJsonResponse(new Request('http://localhost', { method, headers }), value, 'no-store')
@@ -24,23 +21,6 @@ test.each([
 
 test('the ETag of another value does not match', () => {
   expect(createResponse('new', { 'If-None-Match': getEtag('old') }).status).toBe(200)
-})
-
-test('a compressed body decompresses to the value', async () => {
-  const response = createResponse(LARGE_VALUE, { 'Accept-Encoding': 'gzip' })
-
-  expect(JSON.parse(gunzipSync(await response.arrayBuffer()))).toEqual(LARGE_VALUE)
-})
-
-test.each([
-  ['gzip, deflate, br', 'gzip'],
-  ['br, GZIP;q=0.5', 'gzip'],
-  ['gzip;q=0, br', null],
-  ['identity', null],
-])('Accept-Encoding "%s" gives the encoding %s', (acceptEncoding, expectedEncoding) => {
-  const response = createResponse(LARGE_VALUE, { 'Accept-Encoding': acceptEncoding })
-
-  expect(response.headers.get('Content-Encoding')).toBe(expectedEncoding)
 })
 
 test('an undefined value responds 204', () => {
