@@ -36,6 +36,7 @@ test.each([
   ['Mallacoota', 'VIC', 'East Gippsland'],
   ['Huonville', 'TAS', 'Huon Valley'],
   ['Katoomba', 'NSW', 'Blue Mountains'],
+  ['Sydney', 'NSW', 'Sydney'],
   ['Morwell', 'VIC', 'Latrobe'],
 ])('%s, %s is in the region %s', (name, state, regionName) => {
   const { regionId } = findLocality(name, state)

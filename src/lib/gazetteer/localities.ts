@@ -6,6 +6,7 @@ import {
   readCouncils,
   readPrimaryPlaces,
   readSupplementaryPlaces,
+  type GeoNamesCouncil,
   type GeoNamesPlace,
 } from './geonames'
 
@@ -22,9 +23,7 @@ const CAPITAL_TIME_ZONES: Record<StateCode, string> = {
   ACT: 'Australia/Sydney',
 }
 
-const getCouncilsByCode = memoizeValue(
-  () => new Map(readCouncils().map((council) => [council.code, council])),
-)
+const listCouncils = memoizeValue(readCouncils)
 
 function readPlaces(): GeoNamesPlace[] {
   const getKey = ({ name, state }: GeoNamesPlace): string => `${name}, ${state}`
@@ -33,14 +32,22 @@ function readPlaces(): GeoNamesPlace[] {
   return [...places, ...readSupplementaryPlaces().filter((place) => !knownKeys.has(getKey(place)))]
 }
 
+/** A place without a council code, such as Sydney, belongs to the council of its name if there is one. */
+function findCouncil({ councilCode, name, state }: GeoNamesPlace): GeoNamesCouncil | undefined {
+  return listCouncils().find(
+    (council) =>
+      council.state === state &&
+      (councilCode === '' ? council.name === name : council.code === councilCode),
+  )
+}
+
 function toLocality(place: GeoNamesPlace): ZonedLocality {
-  const council = getCouncilsByCode().get(place.councilCode)
   return {
     name: place.name,
     state: place.state,
     lat: Number(place.lat.toFixed(4)),
     lon: Number(place.lon.toFixed(4)),
-    regionId: council?.state === place.state ? council.code : null,
+    regionId: findCouncil(place)?.code ?? null,
     population: place.population,
     timeZone: findContainingTimeZone(place) ?? CAPITAL_TIME_ZONES[place.state],
   }
@@ -55,7 +62,7 @@ export const listLocalities = memoizeValue((): ZonedLocality[] =>
 
 /** Returns the councils that contain a locality, each located at its most populous one. */
 export const listRegions = memoizeValue((): Region[] =>
-  [...getCouncilsByCode().values()].flatMap(({ code, name, state }) => {
+  listCouncils().flatMap(({ code, name, state }) => {
     const locality = listLocalities().find(({ regionId }) => regionId === code)
     return locality ? { id: code, name, state, lat: locality.lat, lon: locality.lon } : []
   }),
@@ -63,12 +70,17 @@ export const listRegions = memoizeValue((): Region[] =>
 
 const getLocalityIndex = memoizeValue(() => createPointIndex(listLocalities()))
 
-/** Searches only `state`, if given. */
-export function findNearestLocality(point: Coordinates, state?: StateCode): ZonedLocality {
-  const nearest = getLocalityIndex().findNearest(
-    point,
-    (locality) => state === undefined || locality.state === state,
-  )
+export function findNearestLocality(point: Coordinates): ZonedLocality {
+  const nearest = getLocalityIndex().findNearest(point)
   if (nearest === null) throw new Error('The gazetteer has no localities')
   return nearest.item
+}
+
+/** Returns the region of the nearest locality in `state` that has one. The ACT has no councils. */
+export function findNearestRegionId(point: Coordinates, state: StateCode): string | null {
+  const nearest = getLocalityIndex().findNearest(
+    point,
+    (locality) => locality.state === state && locality.regionId !== null,
+  )
+  return nearest?.item.regionId ?? null
 }
