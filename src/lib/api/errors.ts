@@ -33,7 +33,7 @@ export function parseInput<Input>(schema: z.ZodType<Input>, input: unknown): Inp
   return result.data
 }
 
-export function isDatabaseUnavailable(error: unknown): boolean {
+function isDatabaseUnavailable(error: unknown): boolean {
   const code = error instanceof Error && 'code' in error ? String(error.code) : ''
   return DATABASE_UNAVAILABLE_CODES.some((pattern) => pattern.test(code))
 }
