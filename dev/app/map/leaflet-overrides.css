@@ -1,0 +1,9 @@
+.leaflet-container.leaflet-container .leaflet-control-attribution {
+  background: #14100d;
+  color: #b0a396;
+  font-size: 9px;
+}
+
+.leaflet-interactive:focus:not(:focus-visible) {
+  outline: none;
+}
