@@ -1,9 +1,8 @@
-export const EMERGENCY_NUMBER = '000'
+import { DISCLAIMER, EMERGENCY_LINE } from '@southerly/core'
 
 export const WORDING = {
-  disclaimer:
-    'Independent information, not an official warning or health-advice service. Follow your state or territory authorities.',
-  emergencyLine: `In an emergency call ${EMERGENCY_NUMBER}.`,
+  disclaimer: DISCLAIMER,
+  emergencyLine: EMERGENCY_LINE,
   independentService:
     'Southerly is an independent information service. It is not an official emergency-warning or health-advice service, and it issues no warnings of its own.',
   followAuthorities: 'Follow your state or territory emergency and health authorities.',

@@ -1,5 +1,5 @@
+import { EMERGENCY_NUMBER } from '@southerly/core'
 import { openURL } from 'expo-linking'
-import { EMERGENCY_NUMBER } from '@/constants/wording'
 import { showToast } from './toast'
 
 export function isWebUrl(url: string | null): url is string {
