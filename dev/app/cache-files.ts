@@ -10,6 +10,11 @@ export const browserCacheFiles: CacheFiles = {
     localStorage.setItem(TEXT_PREFIX + name, text)
     localStorage.setItem(MODIFIED_AT_PREFIX + name, String(Date.now()))
   },
+  getImageUri: (name) => browserCacheFiles.readText(name),
+  writeImage: (name, pngBytes) => {
+    const base64 = btoa(Array.from(pngBytes, (byte) => String.fromCharCode(byte)).join(''))
+    browserCacheFiles.writeText(name, `data:image/png;base64,${base64}`)
+  },
   deleteFile: (name) => {
     localStorage.removeItem(TEXT_PREFIX + name)
     localStorage.removeItem(MODIFIED_AT_PREFIX + name)

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import type { Services } from '@/lib/services'
 import { showToast } from '@/lib/toast'
 import { browserCacheFiles } from './cache-files'
+import { LeafletSurface } from './map/LeafletSurface'
 import { DEV_SETTINGS } from './settings'
 
 export function createBrowserServices(): Services {
@@ -9,6 +10,8 @@ export function createBrowserServices(): Services {
     apiUrl: DEV_SETTINGS.apiUrl,
     keyValueStorage: AsyncStorage,
     cacheFiles: browserCacheFiles,
+    MapSurface: DEV_SETTINGS.hasMapsKey ? LeafletSurface : null,
+    focusView: (view) => (view as unknown as HTMLElement).focus({ preventScroll: true }),
     openSystemSettings: async () => showToast('On a phone, this opens the system settings.'),
     shareText: async (text) => {
       await navigator.clipboard.writeText(text)

@@ -3,6 +3,8 @@ export interface DevSettings {
   /** The base URL of the local push channel. Empty if there is none. */
   pushUrl: string
   hasSampleData: boolean
+  /** False simulates a build without a Google Maps key. */
+  hasMapsKey: boolean
 }
 
 declare global {
@@ -14,4 +16,5 @@ export const DEV_SETTINGS: DevSettings = globalThis.devSettingsOverride ?? {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
   pushUrl: process.env.EXPO_PUBLIC_PUSH_URL ?? '',
   hasSampleData: process.env.EXPO_PUBLIC_HAS_SAMPLE_DATA !== 'false',
+  hasMapsKey: true,
 }

@@ -32,6 +32,7 @@ export interface AppLaunchOptions {
   places?: SeedPlace[]
   installId?: string
   path?: string
+  hasMapsKey?: boolean
 }
 
 function serializeUserData(places: SeedPlace[], installId: string): string {
@@ -74,9 +75,10 @@ export class AppDriver {
     places,
     installId = randomUUID(),
     path,
+    hasMapsKey = true,
   }: AppLaunchOptions): Promise<void> {
     this.apiUrl = apiUrl
-    const settings = { apiUrl, pushUrl, hasSampleData: true }
+    const settings = { apiUrl, pushUrl, hasMapsKey, hasSampleData: true }
     await this.page.context().addInitScript(
       ({ settings, key, userData }) => {
         if (location.protocol !== 'http:') return

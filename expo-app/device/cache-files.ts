@@ -5,15 +5,23 @@ import { writeFileAtomically } from './write-file'
 /** Uses the document directory, because the system may purge the cache directory while the phone is offline. */
 export function createCacheFiles(): CacheFiles {
   const directory = new Directory(Paths.document, 'responses')
+
+  function writeFile(name: string, content: string | Uint8Array): void {
+    directory.create({ idempotent: true })
+    writeFileAtomically(directory, name, content)
+  }
+
   return {
     readText: (name) => {
       const file = new File(directory, name)
       return file.exists ? file.textSync() : null
     },
-    writeText: (name, text) => {
-      directory.create({ idempotent: true })
-      writeFileAtomically(directory, name, text)
+    writeText: writeFile,
+    getImageUri: (name) => {
+      const file = new File(directory, name)
+      return file.exists ? file.uri : null
     },
+    writeImage: writeFile,
     deleteFile: (name) => new File(directory, name).delete(),
     listFiles: () => {
       const entries = directory.exists ? directory.list() : []

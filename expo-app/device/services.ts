@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { openSettings } from 'expo-linking'
-import { Share } from 'react-native'
+import { AccessibilityInfo, Share } from 'react-native'
 import type { Services } from '@/lib/services'
 import { createCacheFiles } from './cache-files'
+import { getMapSurface } from './map'
 
 export function createDeviceServices(): Services {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL
@@ -11,6 +12,8 @@ export function createDeviceServices(): Services {
     apiUrl,
     keyValueStorage: AsyncStorage,
     cacheFiles: createCacheFiles(),
+    MapSurface: getMapSurface(),
+    focusView: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     openSystemSettings: openSettings,
     shareText: async (text) => {
       await Share.share({ message: text })

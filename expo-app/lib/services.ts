@@ -1,3 +1,6 @@
+import type { View } from 'react-native'
+import type { MapSurface } from './map/surface'
+
 /** The subset of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>
@@ -10,6 +13,9 @@ export interface CacheFiles {
   readText(name: string): string | null
   /** Replaces the file atomically. Throws if storage is full. */
   writeText(name: string, text: string): void
+  /** Returns null if the file does not exist. */
+  getImageUri(name: string): string | null
+  writeImage(name: string, pngBytes: Uint8Array): void
   deleteFile(name: string): void
   listFiles(): { name: string; modifiedAtMs: number }[]
 }
@@ -23,6 +29,10 @@ export interface DataServices {
 
 /** Everything platform-specific. The entry point passes an implementation to `Root`. */
 export interface Services extends DataServices {
+  /** Null if the build has no Maps key. */
+  MapSurface: MapSurface | null
+  /** Moves the screen reader's focus. */
+  focusView(view: View): void
   openSystemSettings(): Promise<void>
   shareText(text: string): Promise<void>
 }

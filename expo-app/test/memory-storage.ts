@@ -15,6 +15,8 @@ export function createMemoryCacheFiles(): CacheFiles {
   return {
     readText: (name) => files.get(name)?.text ?? null,
     writeText: (name, text) => void files.set(name, { text, modifiedAtMs: ++writeCount }),
+    getImageUri: (name) => (files.has(name) ? `file:///${name}` : null),
+    writeImage: (name) => void files.set(name, { text: '', modifiedAtMs: ++writeCount }),
     deleteFile: (name) => void files.delete(name),
     listFiles: () => [...files].map(([name, { modifiedAtMs }]) => ({ name, modifiedAtMs })),
   }
