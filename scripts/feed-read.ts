@@ -1,3 +1,4 @@
+import '@/lib/load-env-file'
 import { parseArgs } from 'node:util'
 import { coordinatesSchema, type Coordinates } from '@southerly/core'
 import { z } from 'zod'

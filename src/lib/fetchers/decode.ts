@@ -8,7 +8,10 @@ type ResponseBody = Pick<ProviderResponse, 'body'>
 const EXCERPT_LENGTH = 60
 
 /** A number, or a number sent as a string. A blank string is not 0. */
-export const numericSchema = z.union([z.number(), z.string().trim().min(1).pipe(z.coerce.number())])
+export const numericSchema = z.union(
+  [z.number(), z.string().trim().min(1).pipe(z.coerce.number())],
+  'expected a number',
+)
 
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim()
@@ -29,6 +32,12 @@ export function decodeText(response: ResponseBody): string {
   return new TextDecoder().decode(response.body)
 }
 
+/** Omits the parser's quotation from the middle of the body, which could be part of an echoed key. */
+function describeSyntaxError(error: SyntaxError): string {
+  const [description] = error.message.split(/, \.*"/)
+  return collapseWhitespace(description)
+}
+
 function validateRoot<Root>(document: unknown, rootSchema: z.ZodType<Root>, text: string): Root {
   const result = rootSchema.safeParse(document)
   if (!result.success) {
@@ -45,7 +54,9 @@ export function decodeJson<Root>(response: ResponseBody, rootSchema: z.ZodType<R
   try {
     document = JSON.parse(text)
   } catch (cause) {
-    throw new Error(`Expected valid JSON, received ${quoteExcerpt(text)}`, { cause })
+    // If the body starts like JSON, the excerpt does not show the defect.
+    const detail = /^\s*[[{]/.test(text) ? ` (${describeSyntaxError(cause as SyntaxError)})` : ''
+    throw new Error(`Expected valid JSON, received ${quoteExcerpt(text)}${detail}`, { cause })
   }
   return validateRoot(document, rootSchema, text)
 }

@@ -42,7 +42,8 @@ export async function fetchActAir(context: FetchContext): Promise<AirFetchResult
       continue
     }
     const station = { key: row.name, name: row.name, ...coordinates }
-    collector.addReading(station, parseIsoTime(row.datetime, EASTERN_OFFSET), row.pm2_5_1_hr)
+    const observedAt = parseIsoTime(row.datetime, EASTERN_OFFSET)
+    collector.addReading(station, observedAt, row.pm2_5_1_hr, row.datetime)
   }
   return collector.buildResult()
 }

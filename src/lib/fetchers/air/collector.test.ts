@@ -73,8 +73,8 @@ test.each([
   expect(collectReadings([{ name }]).monitors[0].name).toBe(expectedName)
 })
 
-test('a monitor id is URL-safe and independent of letter case', () => {
-  const { monitors } = collectReadings([{ key: 'Oliver St/2' }, { key: 'OLIVER ST/2' }])
+test('a monitor id is URL-safe and independent of case, accents and punctuation', () => {
+  const { monitors } = collectReadings([{ key: 'Oliver St/2' }, { key: 'ÓLIVER ST. 2.' }])
 
   expect(monitors.map(({ id }) => id)).toEqual(['nsw-oliver-st-2'])
 })

@@ -39,6 +39,16 @@ function formatStationName(name: string): string {
   )
 }
 
+/** Lower-case ASCII words joined by hyphens. A key that has none is written in hexadecimal. */
+function buildUrlSafeKey(key: string): string {
+  const words = key
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase()
+    .match(/[a-z0-9]+/g)
+  return words?.join('-') ?? Buffer.from(key).toString('hex')
+}
+
 function hasValue({ values }: Series): boolean {
   return [...values.values()].some((pm25) => pm25 !== null)
 }
@@ -91,11 +101,18 @@ export class AirCollector {
     this.getOrCreateSeries(station)
   }
 
-  /** `observedAt` is the end of the averaged hour, or null if the feed's time is unreadable. */
-  addReading(station: Station, observedAt: Date | null, feedValue: number | null): void {
+  /** `observedAt` is the end of the averaged hour, or null if `timeText` could not be parsed. */
+  addReading(
+    station: Station,
+    observedAt: Date | null,
+    feedValue: number | null,
+    timeText: string = '',
+  ): void {
     const pm25 = normalizePm25(feedValue)
     if (observedAt === null) {
-      this.rejectRecord(`${station.name}: the time is unreadable`)
+      this.rejectRecord(`${station.name}: the time ${quoteExcerpt(timeText)} is unreadable`)
+    } else if (Number.isNaN(feedValue)) {
+      this.rejectRecord(`${station.name}: the concentration is not a number`)
     } else if (observedAt > this.now) {
       // Some feeds list the remaining hours of the day as gaps, which is not an error.
       if (pm25 !== null) {
@@ -114,10 +131,10 @@ export class AirCollector {
   buildNoStationsError(): Error {
     const seriesNames = [...this.ignoredSeriesNames].slice(0, MAX_LISTED_SERIES_COUNT)
     const details = ['The response has no station with 1-hour PM2.5']
-    if (seriesNames.length > 0) details.push(`found ${seriesNames.map(quoteExcerpt).join(', ')}`)
     if (this.rejected.length > 0) {
       details.push(`${this.rejected.length} rejected (${this.rejected[0].reason})`)
     }
+    if (seriesNames.length > 0) details.push(`found ${seriesNames.map(quoteExcerpt).join(', ')}`)
     return new Error(details.join('; '))
   }
 
@@ -155,7 +172,7 @@ export class AirCollector {
   private getOrCreateSeries(station: Station): Series {
     const { key, name, lat, lon, state = this.networkState, isIndicative = false } = station
     const prefix = this.networkState.toLowerCase()
-    const id = `${prefix}-${key.toLowerCase().replace(/[^a-z0-9]+/g, '-')}`
+    const id = `${prefix}-${buildUrlSafeKey(key)}`
     const seriesById = isIndicative ? this.indicativeSeries : this.referenceSeries
 
     let series = seriesById.get(id)

@@ -20,12 +20,12 @@ export const longitudeSchema = numericSchema.pipe(z.number().min(96).max(169))
 /** A station's name or id, without control characters. */
 export const labelSchema = z
   .string()
-  .transform((text) => collapseWhitespace(text.replace(/\p{C}/gu, ' ')))
+  .transform((text) => collapseWhitespace(text.normalize('NFKC').replace(/[\p{Cc}\p{Cs}]/gu, ' ')))
   .pipe(
     z
       .string()
       .max(100)
-      .regex(/[a-z0-9]/i, 'Expected a letter or digit'),
+      .regex(/[\p{L}\d]/u, 'Expected a letter or digit'),
   )
 
 /** A concentration as the feed reports it. An absent, null or blank value is a gap. */
@@ -33,6 +33,13 @@ export const concentrationSchema = z.preprocess(
   (value) => (typeof value === 'string' && value.trim() === '' ? null : value),
   numericSchema.nullable().default(null),
 )
+
+/** Parses a table cell. One without a digit, such as "NA", is a gap. Any other unreadable cell is NaN. */
+export function parseCellValue(cell: string): number | null {
+  if (!/\d/.test(cell)) return null
+  const cellWithoutThousandsSeparator = cell.replace(/(?<=\d),(?=\d{3}\b)/, '')
+  return Number(cellWithoutThousandsSeparator)
+}
 
 /** Lower-cases, folds forms such as "³" to "3", and removes all spaces: "PM 2.5" becomes "pm2.5". */
 export function compactLabel(label: string): string {

@@ -133,7 +133,7 @@ export async function fetchNswAir(context: FetchContext): Promise<AirFetchResult
     if (row.Value !== null) assertMicrogramUnit(unit)
     const dayStart = parseIsoTime(`${row.Date.slice(0, 10)}T00:00`, EASTERN_OFFSET)
     const observedAt = dayStart && addHours(dayStart, row.Hour)
-    collector.addReading({ ...station, isIndicative }, observedAt, row.Value)
+    collector.addReading({ ...station, isIndicative }, observedAt, row.Value, row.Date)
   }
   return collector.buildResult()
 }

@@ -74,7 +74,8 @@ export async function fetchNtAir(context: FetchContext): Promise<AirFetchResult>
       record.pollutants.forEach(({ name }) => collector.ignoreSeries(name))
     }
     for (const pollutant of collector.parseRecords(pm25Records, pollutantSchema)) {
-      collector.addReading(station, parseAspNetDate(pollutant.Date), getHourlyValue(pollutant))
+      const observedAt = parseAspNetDate(pollutant.Date)
+      collector.addReading(station, observedAt, getHourlyValue(pollutant), pollutant.Date)
     }
   }
   return collector.buildResult()

@@ -88,7 +88,8 @@ function collectMeasurements(station: Station, records: unknown[], collector: Ai
     }
     // The gap markers -1111 and -9999 need no unit.
     if (row.mvalue !== null && row.mvalue >= 0) assertMicrogramUnit(row.mvalue_units)
-    collector.addReading(station, parseIsoTime(row.date_measured, EASTERN_OFFSET), row.mvalue)
+    const observedAt = parseIsoTime(row.date_measured, EASTERN_OFFSET)
+    collector.addReading(station, observedAt, row.mvalue, row.date_measured)
   }
 }
 

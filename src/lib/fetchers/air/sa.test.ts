@@ -49,12 +49,20 @@ test('a site keeps its readings from every item', async () => {
   ])
 })
 
+test('a value with a thousands separator is read', async () => {
+  expect((await fetchItems({ rows: [ROW.with(3, '1,204.5')] })).readings).toMatchObject([
+    { pm25: 1204.5 },
+  ])
+})
+
 test.each(['NM', 'NA', ''])('the cell %j is a gap', async (cell) => {
   expect((await fetchItems({ rows: [ROW.with(3, cell)] })).readings).toMatchObject([{ pm25: null }])
 })
 
 test.each([
   [ROW.with(0, 'Sample Rd'), 'Site "Sample Rd" has no known coordinates'],
+  [ROW.with(3, '>500'), 'Adelaide CBD: the concentration is not a number'],
+  [ROW.with(1, '8.1.27 2pm'), 'Adelaide CBD: the time "8.1.27 2pm" is unreadable'],
   [ROW.slice(0, 3), 'Expected 4 cells in a row, found 3'],
 ])('the row %j is rejected', async (row, reason) => {
   expect((await fetchItems({ rows: [ROW, row] })).rejected).toEqual([{ reason }])

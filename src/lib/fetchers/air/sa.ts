@@ -1,11 +1,12 @@
 import { z } from 'zod'
-import { decodeXml, normalizeTerm, numericSchema, quoteExcerpt } from '../decode'
+import { decodeXml, normalizeTerm, quoteExcerpt } from '../decode'
 import type { AirFetchResult, FetchContext } from '../types'
 import { AirCollector, type Station } from './collector'
 import {
   assertMicrogramUnit,
   CENTRAL_OFFSET,
   compactLabel,
+  parseCellValue,
   parseIsoTime,
   parseLocalTime,
 } from './fields'
@@ -68,11 +69,11 @@ function collectTable([header, ...rows]: Table, title: string, collector: AirCol
       collector.rejectRecord(`Expected ${header.length} cells in a row, found ${cells.length}`)
       continue
     }
-    // Any cell that is not a number, such as "NM" or "NA", is a gap.
-    const value = numericSchema.safeParse(cells[valueIndex]).data ?? null
+    const value = parseCellValue(cells[valueIndex])
     const station = STATIONS.find(({ key }) => key === normalizeTerm(cells[siteIndex]))
     if (station) {
-      collector.addReading(station, findTime(cells[timeIndex] ?? '') ?? findTime(title), value)
+      const timeText = cells[timeIndex] || title
+      collector.addReading(station, findTime(timeText) ?? findTime(title), value, timeText)
     } else if (value !== null) {
       collector.rejectRecord(`Site ${quoteExcerpt(cells[siteIndex])} has no known coordinates`)
     }

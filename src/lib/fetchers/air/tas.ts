@@ -66,7 +66,7 @@ function parseRows(text: string, collector: AirCollector): Row[] {
   const records = parseCsv(text, {
     columns: COLUMNS,
     comment: '#',
-    record_delimiter: ['\r\n', '\n'],
+    record_delimiter: ['\r\n', '\n', '\r'],
     quote: false,
     trim: true,
     relax_column_count: true,
@@ -104,7 +104,7 @@ export async function fetchTasAir(context: FetchContext): Promise<AirFetchResult
   const newSamples = listSamples(rows, header, collector)
   const samples = retainRecentSamples([...savedSamples, ...newSamples], header.fileTime)
 
-  for (const { code, name = code, lat, lon } of rows) {
+  for (const { code, name = `Station ${code}`, lat, lon } of rows) {
     const station = { key: code, name, lat, lon, isIndicative: true }
     collector.addStation(station)
     const stationSamples = samples.filter(({ stationKey }) => stationKey === code)

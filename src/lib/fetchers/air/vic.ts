@@ -63,7 +63,8 @@ function collectSite(site: Site, collector: AirCollector): void {
       }
       for (const reading of collector.parseRecords(readings ?? [], readingSchema)) {
         if (reading.averageValue !== null) assertMicrogramUnit(reading.unit)
-        collector.addReading(station, parseIsoTime(reading.until, 'Z'), reading.averageValue)
+        const observedAt = parseIsoTime(reading.until, 'Z')
+        collector.addReading(station, observedAt, reading.averageValue, reading.until)
       }
     }
   }

@@ -80,5 +80,5 @@ test('a station without known coordinates is rejected', async () => {
 })
 
 test('a page without a date fails the poll', async () => {
-  await expect(fetchPage([{}], '')).rejects.toThrow('the time is unreadable')
+  await expect(fetchPage([{}], '')).rejects.toThrow('Expected a date after')
 })

@@ -1,8 +1,14 @@
 import { addMinutes } from 'date-fns/addMinutes'
-import { decodeText, normalizeTerm, numericSchema, quoteExcerpt } from '../decode'
+import { decodeText, normalizeTerm, quoteExcerpt } from '../decode'
 import type { AirFetchResult, FetchContext } from '../types'
 import { AirCollector } from './collector'
-import { compactLabel, MICROGRAM_UNIT_PATTERN, parseLocalTime, WESTERN_OFFSET } from './fields'
+import {
+  compactLabel,
+  MICROGRAM_UNIT_PATTERN,
+  parseCellValue,
+  parseLocalTime,
+  WESTERN_OFFSET,
+} from './fields'
 import { extractHtmlContent, type Table } from './html-tables'
 import { WA_STATIONS } from './wa-stations'
 
@@ -20,7 +26,7 @@ const PAGE_HEADING_PATTERN = /Air Quality Index(?=(.{0,40}))/gi
 interface StationSection {
   heading: string
   table: Table
-  /** The text of `table` and of the table after it, which has the time. */
+  /** The text of the following table, which has the time, and of `table`. */
   text: string
 }
 
@@ -33,7 +39,7 @@ function listStationSections(tables: Table[]): StationSection[] {
     if (!hasStationHeading(table)) return []
     const nextTable = tables.at(index + 1)
     const timeRows = nextTable && !hasStationHeading(nextTable) ? nextTable : []
-    return { heading: table[0][0], table, text: [...table, ...timeRows].flat().join(' ') }
+    return { heading: table[0][0], table, text: [...timeRows, ...table].flat().join(' ') }
   })
 }
 
@@ -44,15 +50,20 @@ function findDayStart(text: string): Date | null {
   return match && parseLocalTime(match.slice(1).join(' '), patterns, WESTERN_OFFSET)
 }
 
-function findPageDayStart(pageText: string): Date | null {
+function getPageDayStart(pageText: string): Date {
   const headings = [...pageText.matchAll(PAGE_HEADING_PATTERN)]
-  return findDayStart(headings.map(([, followingText]) => followingText).join('\n'))
+  const text = headings.map(([, followingText]) => followingText).join('\n')
+  const dayStart = findDayStart(text)
+  if (!dayStart) {
+    throw new Error(`Expected a date after "Air Quality Index", found ${quoteExcerpt(text)}`)
+  }
+  return dayStart
 }
 
-function findObservedAt(sectionText: string, pageDayStart: Date | null): Date | null {
+function findObservedAt(sectionText: string, pageDayStart: Date): Date | null {
   const dayStart = findDayStart(sectionText) ?? pageDayStart
   const clock = CLOCK_PATTERN.exec(sectionText)
-  if (!dayStart || !clock) return null
+  if (!clock) return null
   const [, hours, minutes = '0'] = clock
   return addMinutes(dayStart, Number(hours) * 60 + Number(minutes))
 }
@@ -77,7 +88,7 @@ function getHourlyConcentration(header: string[], pm25Rows: string[][]): number 
   const cells = pm25Rows.flatMap((row) => listHourlyConcentrationCells(header, row))
   if (cells.length === 1) {
     const [numberText] = compactLabel(cells[0]).split(MICROGRAM_UNIT_PATTERN)
-    return numericSchema.safeParse(numberText).data ?? null
+    return parseCellValue(numberText)
   }
   const hasNumber = pm25Rows.some((row) => /\d/.test(row.slice(1).join()))
   if (!hasNumber) return null
@@ -98,7 +109,7 @@ export async function fetchWaAir(context: FetchContext): Promise<AirFetchResult>
   }
 
   const collector = new AirCollector('WA', context.now)
-  const pageDayStart = findPageDayStart(page.text)
+  const pageDayStart = getPageDayStart(page.text)
   for (const { heading, table, text } of sections) {
     const [header, ...rows] = table
     const pm25Rows = rows.filter(([pollutant]) => compactLabel(pollutant).includes('pm2.5'))
@@ -109,7 +120,7 @@ export async function fetchWaAir(context: FetchContext): Promise<AirFetchResult>
     const value = getHourlyConcentration(header, pm25Rows)
     const name = heading.replace(STATION_SUFFIX_PATTERN, '').replace(STATION_QUALIFIER_PATTERN, '')
     const station = WA_STATIONS.find(({ key }) => key === normalizeTerm(name))
-    if (station) collector.addReading(station, findObservedAt(text, pageDayStart), value)
+    if (station) collector.addReading(station, findObservedAt(text, pageDayStart), value, text)
     else collector.rejectRecord(`Station ${quoteExcerpt(heading)} has no known coordinates`)
   }
   return collector.buildResult()
