@@ -6,3 +6,5 @@ import { getModelForecasts } from '@/lib/forecast/point-forecast'
 export const GET = defineRoute('hourlyData', ({ sql, query, now }) =>
   getModelForecasts(sql, parseInput(pointQuerySchema, query), now),
 )
+
+export { DELETE, OPTIONS, PATCH, POST, PUT } from '@/lib/api/unsupported-methods'
