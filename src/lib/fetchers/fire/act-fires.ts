@@ -57,7 +57,7 @@ function isWarningItem(item: Item): boolean {
 }
 
 function classifyItem(item: Item): Classification {
-  const isInterstateCopy = normalizeTerm(item.region) === 'nsw'
+  const isInterstateCopy = /^nsw\b/i.test(item.region)
   if (isInterstateCopy || normalizeTerm(item.event_type) === 'hazard') return IGNORED
   if (isTestTitle(item.location)) return IGNORED
 

@@ -28,6 +28,7 @@ it.each([
   ['Advice', 'Fire Alarm', 'Responding', 'ignored'],
   ['Advice', 'Flood/Storm/Tree Down', 'Responding', 'ignored'],
   ['Advice', '', 'Responding', 'rejected'],
+  ['', 'Bush Fire', 'Out of control', 'rejected'],
 ])('maps %s, %s, %s to %s', async (category, type, status, expected) => {
   expect(summarizeOutcome(await readItem({ category, type, status }))).toBe(expected)
 })

@@ -51,9 +51,11 @@ const itemSchema = z
 type Item = z.infer<typeof itemSchema>
 
 function classifyItem({ category, summary }: Item): Classification {
-  const warningLevel = parseWarningLevel(category || summary['alert level'])
+  const level = normalizeTerm(category || summary['alert level'])
+  if (level === '') throw new Error('Level is missing')
+  const warningLevel = parseWarningLevel(level)
   if (isAboveAdvice(warningLevel)) return { kind: 'warning', warningLevel }
-  if (normalizeTerm(category) === 'planned burn') return PLANNED_BURN
+  if (level === 'planned burn') return PLANNED_BURN
 
   const classification = classifyIncident(summary.type)
   if (classification.kind !== 'incident') return classification
@@ -62,8 +64,7 @@ function classifyItem({ category, summary }: Item): Classification {
     const isUnderControl = normalizeTerm(summary.status) === 'under control'
     return { kind: isUnderControl ? 'incident' : 'warning', warningLevel }
   }
-  const isKnownCategory = normalizeTerm(category) === 'not applicable'
-  return isKnownCategory ? classification : { ...classification, unknownTerm: category }
+  return level === 'not applicable' ? classification : { ...classification, unknownTerm: level }
 }
 
 function describeItem({ summary, ...item }: Item): FireDetails {

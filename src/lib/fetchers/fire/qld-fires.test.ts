@@ -22,6 +22,7 @@ it.each([
   [{ WarningLevel: 'Information', CallToAction: 'Avoid smoke if you can.' }, 'incident/none'],
   [{ WarningLevel: 'INFORMATION', GroupedType: 'Fire Permitted Burn' }, 'plannedBurn/none'],
   [{ ItemExpiryDateTimeLocal_ISO: '2026-12-01T00:00:00+10:00' }, 'warning/advice'],
+  [{ WarningLevel: null }, 'rejected'],
   [{ WarningTitle: 'TEST - Wattle Flat' }, 'ignored'],
 ])('maps %j to %s', async (overrides, expected) => {
   expect(summarizeOutcome(await readItem(overrides))).toBe(expected)

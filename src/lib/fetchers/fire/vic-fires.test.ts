@@ -23,6 +23,7 @@ it.each([
   [{ category1: 'Watch and Act', category2: 'Ember Attack' }, 'warning/watchAndAct'],
   [{ category1: 'Watch and Act', feedType: 'bulletin' }, 'warning/watchAndAct'],
   [{ category1: 'Level Five' }, 'warning/none'],
+  [{ category1: null }, 'rejected'],
   [{ category1: 'Emergency Warning', category2: 'Met' }, 'ignored'],
   [{ category1: 'Community Update' }, 'incident/none'],
   [{ category2: 'Health', cap: { event: 'Air Quality' } }, 'smokeNotice/advice'],

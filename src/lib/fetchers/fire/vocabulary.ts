@@ -92,6 +92,7 @@ export function classifyWarning(type: string, levelText: string): Classification
   if (hazard === 'notFire') return IGNORED
   if (hazard === 'unknown' && !isAboveAdvice(warningLevel)) return classifyIncident(type)
   if (hazard === 'unknown') return { kind: 'warning', warningLevel, unknownTerm: type }
+  if (levelText === '') throw new Error('Level is missing')
   if (warningLevel === 'none') return { kind: 'warning', warningLevel, unknownTerm: levelText }
   return { kind: 'warning', warningLevel }
 }
