@@ -4,15 +4,15 @@ import { Button } from '@/components/Button'
 import { ServiceNotice } from '@/components/ServiceNotice'
 import { LocationStep } from '@/components/welcome/LocationStep'
 import { WelcomePage } from '@/components/welcome/WelcomePage'
-import { GAZETTEER_RESOURCE } from '@/lib/api/resources'
-import { useResource } from '@/lib/hooks/useResource'
+import { useGazetteer } from '@/lib/hooks/useGazetteer'
 import { useSaveUserData } from '@/lib/hooks/useUserData'
+import { useSearchIndex } from '@/lib/search/useSearchIndex'
 
 export default function WelcomeRoute(): ReactNode {
   const [hasReadNotice, setHasReadNotice] = useState(false)
   const saveUserData = useSaveUserData()
-  // Downloads the place names while the user reads, so that search opens ready.
-  useResource(GAZETTEER_RESOURCE)
+  // Downloads and indexes the place names while the user reads, so that search opens ready.
+  useSearchIndex(useGazetteer().data)
 
   async function finishFirstRun(hasLocation: boolean): Promise<void> {
     const isSaved = await saveUserData((userData) => ({ ...userData, hasAcceptedNotice: true }))
