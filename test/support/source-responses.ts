@@ -58,11 +58,13 @@ export function recordResponses(sourceId: string, now: Date): Promise<Recording>
   return runFetcherOnStandIn(sourceId, recordPoll, SMALL_STAND_INS, scenario)
 }
 
+/** A URL that was not recorded, such as one with a mutated job id, gets a 404. */
 function createReplayClient({ responses }: Recording): HttpClient {
   return async (request) => {
     const response = responses.find(({ url }) => url.toLowerCase() === request.url.toLowerCase())
-    if (!response) throw new Error('No response was recorded for the request')
-    return { ...response, body: new Uint8Array(response.body) }
+    if (response) return { ...response, body: new Uint8Array(response.body) }
+    if (!request.acceptedStatuses?.includes(404)) throw new Error('The URL was not recorded')
+    return { status: 404, headers: new Headers(), body: Buffer.from('{"title":"Not found"}') }
   }
 }
 
