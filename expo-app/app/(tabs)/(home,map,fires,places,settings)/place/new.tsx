@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { AddPlaceForm } from '@/components/places/AddPlaceForm'
+import { parseAddPlaceParams, type AddPlaceParams } from '@/lib/places/add-place-route'
+
+export default function AddPlaceRoute(): ReactNode {
+  const params = useLocalSearchParams<AddPlaceParams>()
+  return <AddPlaceForm initialLocation={parseAddPlaceParams(params)} />
+}
