@@ -2,7 +2,6 @@ import '@/lib/load-env-file'
 import { parseArgs } from 'node:util'
 import { CleanupStack } from '@/lib/cleanup-stack'
 import { connectDatabase } from '@/lib/db/client'
-import { logger } from '@/lib/logger'
 import { waitForShutdownSignal } from '@/worker/run-process'
 import { runCommand } from '../scripts/run-command'
 import { startApiServer } from './api-server'
@@ -61,9 +60,6 @@ async function runServers(isLive: boolean, cleanups: CleanupStack): Promise<neve
 
 await runCommand(async () => {
   const { values } = parseArgs({ options: { live: { type: 'boolean', default: false } } })
-  // At the info level the worker logs every poll.
-  logger.level = process.env.LOG_LEVEL || 'warn'
-
   const cleanups = new CleanupStack()
   try {
     await Promise.race([waitForShutdownSignal(), runServers(values.live, cleanups)])

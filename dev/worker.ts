@@ -5,6 +5,7 @@ import type { Database } from '@/lib/db/client'
 import { selectSourceStates } from '@/lib/db/source-states'
 import { createHttpClient } from '@/lib/http/client'
 import { pollSource, type PollOptions, type PollResult } from '@/lib/ingest/poll-source'
+import { logger } from '@/lib/logger'
 import { startWorker, type WorkerOptions } from '@/worker/start-worker'
 import { listenOnLoopback } from './listen'
 import { makeNewerRunDue } from './providers/forecast/newer-run'
@@ -50,7 +51,7 @@ function waitForDuePushes(sql: Database, now: Date): Promise<void> {
 }
 
 /** Resolves once each source is recorded as not configured or has an attempt at or after `since`. */
-export function waitForPolls(sql: Database, sourceIds: string[], since: Date): Promise<void> {
+function waitForPolls(sql: Database, sourceIds: string[], since: Date): Promise<void> {
   return waitUntil(`polls of ${sourceIds.join(', ')}`, async () => {
     const polledIds = (await selectSourceStates(sql))
       .filter(
@@ -67,6 +68,8 @@ export function startDevWorker({
   pushPort,
   ...workerOptions
 }: DevWorkerOptions): Promise<DevWorker> {
+  // At the info level the worker logs every poll.
+  logger.level = process.env.LOG_LEVEL || 'warn'
   const { providers, getNow, httpOptions } = workerOptions
   const sendRequest = createHttpClient(httpOptions)
 

@@ -15,7 +15,7 @@ export interface ProviderSettings {
 
 const databaseUrlSchema = z
   .string('is required')
-  .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL')
+  .pipe(z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }))
 
 const baseUrlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an http or https URL' })
