@@ -41,10 +41,12 @@ test.each(['', '2027-01-08', '2027-02-30T01:00', '08/01/2027 14:00'])(
   },
 )
 
-test("a local time that the server's own zone skips is still parsed", () => {
-  vi.stubEnv('TZ', 'America/Denver')
+test.each([
+  ['America/Denver', '14/03/2027', '2027-03-13T16:30:00Z'],
+  ['Australia/Sydney', '03/10/2027', '2027-10-02T16:30:00Z'],
+  ['Australia/Lord_Howe', '03/10/2027', '2027-10-02T16:30:00Z'],
+])('a server in %s parses the time that its own zone skips on %s', (timeZone, date, expected) => {
+  vi.stubEnv('TZ', timeZone)
 
-  expect(parseLocalTime('14/03/2027 2:00 am', ['d/M/yyyy h:mm a'], '+09:30')).toEqual(
-    new Date('2027-03-13T16:30:00Z'),
-  )
+  expect(parseLocalTime(date, '2:00am', '+09:30')).toEqual(new Date(expected))
 })

@@ -1,4 +1,4 @@
-import { tz } from '@date-fns/tz'
+import { format } from 'date-fns/format'
 import { isValid } from 'date-fns/isValid'
 import { parse } from 'date-fns/parse'
 import { parseISO } from 'date-fns/parseISO'
@@ -63,10 +63,17 @@ export function parseIsoTime(text: string, defaultOffset: string): Date | null {
   return isValid(instant) ? instant : null
 }
 
-/** Parses a local time at `offset` with the first date-fns pattern in `patterns` that matches. */
-export function parseLocalTime(text: string, patterns: string[], offset: string): Date | null {
-  const clockTime = patterns
-    .map((pattern) => parse(text, pattern, 0, { in: tz('UTC') }))
-    .find(isValid)
-  return clockTime ? parseIsoTime(clockTime.toISOString().slice(0, 19), offset) : null
+function convertFormat(text: string, patterns: string[], outputPattern: string): string | null {
+  const parsed = patterns.map((pattern) => parse(text, pattern, 0)).find(isValid)
+  return parsed ? format(parsed, outputPattern) : null
+}
+
+/**
+ * Parses a day-first date and a clock time at `offset`. They are parsed separately, because the
+ * server's own zone may skip that time on that date.
+ */
+export function parseLocalTime(date: string, clock: string, offset: string): Date | null {
+  const isoDate = convertFormat(date, ['d/M/yyyy', 'd/MMMM/yyyy'], 'yyyy-MM-dd')
+  const isoClock = convertFormat(clock, ['h:mma', 'H:mm'], 'HH:mm')
+  return isoDate && isoClock ? parseIsoTime(`${isoDate}T${isoClock}`, offset) : null
 }

@@ -9,6 +9,7 @@ function buildStation(id, fields = {}) {
 
 function buildRow(fields = {}) {
   return {
+    station_id: 'a',
     parameter_id: 31,
     date_measured: '2027-01-08T05:00:00.000Z',
     mvalue: 7.6,
@@ -40,31 +41,31 @@ test.each([null, -1111, -9999])('the value %s is a gap', async (mvalue) => {
 test('a closed station is not requested', async () => {
   const stations = [
     buildStation('closed', { end_date: '2020-01-01T00:00:00.000Z' }),
-    buildStation('open', { end_date: '9999-12-30T14:00:00.000Z' }),
+    buildStation('a', { end_date: '9999-12-30T14:00:00.000Z' }),
   ]
 
   expect(await fetchQldAir(createContext([stations, [buildRow()]]))).toMatchObject({
-    monitors: [{ id: 'qld-open' }],
+    monitors: [{ id: 'qld-a' }],
     rejected: [],
   })
 })
 
 test.each([0, '', null])('a station with the latitude %j is rejected', async (latitude) => {
-  const stations = [buildStation('a', { latitude }), buildStation('b')]
+  const stations = [buildStation('b', { latitude }), buildStation('a')]
 
   expect(await fetchQldAir(createContext([stations, [buildRow()]]))).toMatchObject({
-    monitors: [{ id: 'qld-b' }],
+    monitors: [{ id: 'qld-a' }],
     rejected: [{ reason: expect.stringContaining('latitude') }],
   })
 })
 
 test('one failed station request is rejected and the rest load', async () => {
-  const stations = [buildStation('a'), buildStation('b')]
+  const stations = [buildStation('b'), buildStation('a')]
 
   expect(
     await fetchQldAir(createContext([stations, { message: 'Busy' }, [buildRow()]])),
   ).toMatchObject({
-    monitors: [{ id: 'qld-b' }],
+    monitors: [{ id: 'qld-a' }],
     rejected: [{ reason: expect.stringContaining('Busy') }],
   })
 })
@@ -80,6 +81,7 @@ test('four failed station requests fail the poll', async () => {
 
 test.each([
   [{ mvalue_units: 'ppm' }, 'found "ppm"'],
+  [{ station_id: 'b' }, 'belongs to another station'],
   [{ parameter_id: 18 }, 'found "parameter 18"'],
 ])('a response with only %j fails the poll', async (fields, message) => {
   await expect(fetchRows(buildRow(fields))).rejects.toThrow(message)

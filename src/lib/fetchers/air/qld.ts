@@ -2,7 +2,7 @@ import { floorToHour } from '@southerly/core'
 import { addHours } from 'date-fns/addHours'
 import pMap from 'p-map'
 import { z } from 'zod'
-import { decodeJson, numericSchema } from '../decode'
+import { decodeJson, normalizeTerm, numericSchema } from '../decode'
 import type { AirFetchResult, FetchContext } from '../types'
 import { AirCollector, type Station } from './collector'
 import {
@@ -42,6 +42,7 @@ const stationSchema = z
   }))
 
 const measurementSchema = z.object({
+  station_id: z.string(),
   parameter_id: numericSchema,
   date_measured: z.string(),
   /** The 1-hour value. `mvalue_running_avg` is the 24-hour mean. */
@@ -84,6 +85,10 @@ function collectMeasurements(station: Station, records: unknown[], collector: Ai
   for (const row of collector.parseRecords(records, measurementSchema)) {
     if (row.parameter_id !== PM25_PARAMETER_ID) {
       collector.ignoreSeries(`parameter ${row.parameter_id}`)
+      continue
+    }
+    if (normalizeTerm(row.station_id) !== normalizeTerm(station.key)) {
+      collector.rejectRecord(`${station.name}: the row belongs to another station`)
       continue
     }
     // The gap markers -1111 and -9999 need no unit.

@@ -43,10 +43,8 @@ function findTime(text: string): Date | null {
 
   const match = /(\d\d?\/\d\d?\/\d{4})\s+(\d\d?:\d\d)(?::\d\d)?\s*([ap]m)?/i.exec(text)
   if (!match) return null
-  const [, date, clock, meridiem] = match
-  return meridiem
-    ? parseLocalTime(`${date} ${clock} ${meridiem}`, ['d/M/yyyy h:mm a'], CENTRAL_OFFSET)
-    : parseLocalTime(`${date} ${clock}`, ['d/M/yyyy H:mm'], CENTRAL_OFFSET)
+  const [, date, clock, meridiem = ''] = match
+  return parseLocalTime(date, clock + meridiem, CENTRAL_OFFSET)
 }
 
 function collectTable([header, ...rows]: Table, title: string, collector: AirCollector): void {

@@ -46,8 +46,7 @@ function listStationSections(tables: Table[]): StationSection[] {
 /** Returns the start of the first day that `text` names, such as "8 January 2027" or "08/01/2027". */
 function findDayStart(text: string): Date | null {
   const match = DATE_PATTERN.exec(text)
-  const patterns = ['d MMMM yyyy', 'd M yyyy']
-  return match && parseLocalTime(match.slice(1).join(' '), patterns, WESTERN_OFFSET)
+  return match && parseLocalTime(match.slice(1).join('/'), '00:00', WESTERN_OFFSET)
 }
 
 function getPageDayStart(pageText: string): Date {
