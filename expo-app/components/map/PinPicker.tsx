@@ -9,7 +9,7 @@ import { useServices } from '@/lib/contexts/ServicesContext'
 import { roundCoordinates } from '@/lib/coordinates'
 import { useResource } from '@/lib/hooks/useResource'
 import { frameCircle } from '@/lib/map/camera'
-import { createPinMarker } from '@/lib/map/pin-marker'
+import { createPinMarker } from '@/lib/map/markers'
 import { StatusMessage } from '../StatusMessage'
 import { MapNotice } from './MapNotice'
 

@@ -1,0 +1,32 @@
+import { CATEGORIES, CATEGORY_COLORS, CATEGORY_LABELS } from '@southerly/core'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { COLORS, CORNER_RADII, SPACING } from '@/constants/theme'
+import { AppText } from '../AppText'
+
+/** A one-line key to the category colours. */
+export function ForecastScale(): ReactNode {
+  return (
+    <View accessible style={styles.scale}>
+      {CATEGORIES.map((category) => (
+        <View key={category} style={styles.entry}>
+          <View style={[styles.swatch, { backgroundColor: CATEGORY_COLORS[category] }]} />
+          <AppText variant="footnote" color={COLORS.text}>
+            {CATEGORY_LABELS[category]}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  scale: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  swatch: { width: 9, height: 9, borderRadius: CORNER_RADII.pill },
+})

@@ -1,0 +1,43 @@
+import { summarizeConditions, type Conditions, type Place } from '@southerly/core'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTimeContext } from '@/lib/contexts/ClockContext'
+import { useConditions } from '@/lib/hooks/useConditions'
+import { AirOverview } from '../../air/AirOverview'
+import { Button } from '../../Button'
+import { Separator } from '../../Card'
+import { FireOverview } from '../../fires/FireOverview'
+import { IconText } from '../../IconText'
+import { OUTSIDE_COVERAGE_STATUS, ResourceView } from '../../ResourceView'
+import { StatusMessage } from '../../StatusMessage'
+
+function ConditionsOverview({ conditions }: { conditions: Conditions }): ReactNode {
+  const time = useTimeContext(conditions.isCovered ? conditions.timeZone : undefined)
+  if (!conditions.isCovered) return <StatusMessage {...OUTSIDE_COVERAGE_STATUS} />
+  const { air, fires } = summarizeConditions(conditions, time)
+  return (
+    <>
+      <AirOverview air={air} />
+      {air.status === 'reading' && (
+        <IconText icon="time-outline">{`Observed ${air.primary.age}${air.primary.isStale ? ' · stale' : ''}`}</IconText>
+      )}
+      <Separator />
+      <FireOverview fires={fires} />
+    </>
+  )
+}
+
+export function PlaceSummary({ place }: { place: Place }): ReactNode {
+  const state = useConditions(place)
+  return (
+    <>
+      <ResourceView state={state} subject="Air and fire data">
+        {(conditions) => <ConditionsOverview conditions={conditions} />}
+      </ResourceView>
+      <Button
+        label="View place"
+        onPress={() => router.push({ pathname: '/place/[id]', params: { id: place.id } })}
+      />
+    </>
+  )
+}
