@@ -1,4 +1,13 @@
 import { pino } from 'pino'
+import { z } from 'zod'
+import { readVariable } from './config'
+
+const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']
+const logLevelSchema = z
+  .string()
+  .toLowerCase()
+  .pipe(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`))
+  .default('info')
 
 /**
  * JSON logs on stderr, which leaves stdout to command output.
@@ -6,7 +15,7 @@ import { pino } from 'pino'
  */
 export const logger = pino(
   {
-    level: process.env.LOG_LEVEL ?? 'info',
+    level: readVariable(process.env, 'LOG_LEVEL', logLevelSchema),
     timestamp: pino.stdTimeFunctions.isoTime,
     // Database errors carry query parameters and row values in their other properties.
     serializers: {
