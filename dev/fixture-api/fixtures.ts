@@ -13,6 +13,7 @@ import {
   type Source,
   type StateCode,
 } from '@southerly/core'
+import type { Hotspot } from '@/lib/fetchers/hotspots/types'
 
 /** Made-up data that the fixture API returns for every point inside Australia. Tests edit it in place. */
 export interface Fixtures {
@@ -25,6 +26,8 @@ export interface Fixtures {
   forecasts: ForecastSeries[]
   modelScores: ModelScores
   fires: NearbyFire[]
+  /** Newest first. */
+  hotspots: Hotspot[]
   /** By event id. */
   revisions: Record<string, FireRevision[]>
   /** By source id: fields that replace those of a healthy source. */
@@ -109,6 +112,7 @@ export function buildDefaultFixtures(): Fixtures {
     forecasts: [buildForecast('geoscf', 12), buildForecast('cams', 15), buildForecast('silam', 18)],
     modelScores: { status: 'noMonitor' },
     fires: [],
+    hotspots: [],
     revisions: {},
     sourceOverrides: {},
   }

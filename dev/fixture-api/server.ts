@@ -21,6 +21,7 @@ import { isCovered } from '@/lib/geo/coverage'
 import { SOURCES } from '@/lib/sources/catalog'
 import { listenOnLoopback, type RunningServer } from '../listen'
 import { buildDefaultFixtures, type Fixtures } from './fixtures'
+import { addMapRoutes } from './map-routes'
 import { buildConditions, buildSource, listFires, listForecasts, listReadings } from './responses'
 
 export interface FixtureApi extends RunningServer {
@@ -99,6 +100,7 @@ export async function startFixtureApi(): Promise<FixtureApi> {
     requests.push({ method, path, headers: raw.headers, status: context.res.status })
   })
   addDataRoutes(app, fixtures)
+  addMapRoutes(app, fixtures)
 
   const server = await listenOnLoopback(
     getRequestListener(app.fetch, { overrideGlobalObjects: false }),
