@@ -74,7 +74,7 @@ export async function storeFire(
 }
 
 export async function storePollSuccess(sql, sourceId, polledAt = new Date()) {
-  const summary = { builtAt: null, newestItemAt: null, rejectedCount: 0, isIncomplete: false }
+  const summary = { builtAt: polledAt, newestItemAt: null, rejectedCount: 0, isIncomplete: false }
   await recordPollSuccess(sql, sourceId, summary, polledAt)
   await incrementDatasetVersion(sql, 'sources')
 }

@@ -12,7 +12,7 @@ function describeTimes({ cadenceMinutes, lastSuccessAt, newestItemAt }: Source, 
 
 function listProblems(source: Source, now: Date): string[] {
   if (source.status === 'notConfigured') {
-    return ["Unavailable. This server lacks the publisher's key or permission."]
+    return ['Unavailable. This server lacks the publisher’s key or permission.']
   }
   const problems: string[] = []
   if (!source.isAvailable) {

@@ -39,3 +39,9 @@ test('a frozen feed is current as of its build time', () => {
 
   expect(currentAsOf).toBe(builtAt.toISOString())
 })
+
+test('an air source that answers without ever giving a value is late', () => {
+  const health = computeSourceHealth({ ...SOURCE, kind: 'air' }, { lastSuccessAt: NOW }, NOW)
+
+  expect(health).toMatchObject({ status: 'late', isAvailable: false, currentAsOf: null })
+})

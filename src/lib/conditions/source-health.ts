@@ -35,9 +35,10 @@ export function computeSourceHealth(
     lastError = null,
     builtAt = null,
   } = state ?? {}
+  // The build time of an air source is its newest value, so null means that it has given none.
+  const lastDataAt = source.kind === 'air' && builtAt === null ? null : lastSuccessAt
   const isOverdue =
-    lastSuccessAt === null ||
-    isOlderThan(lastSuccessAt, MAX_MISSED_CADENCES * source.cadenceMinutes, now)
+    lastDataAt === null || isOlderThan(lastDataAt, MAX_MISSED_CADENCES * source.cadenceMinutes, now)
   const isFrozen =
     builtAt !== null &&
     source.frozenAfterMinutes !== null &&
@@ -56,7 +57,7 @@ export function computeSourceHealth(
     status,
     isAvailable: isConfigured && !isOverdue && !isFrozen,
     isIncomplete: state?.isIncomplete ?? false,
-    currentAsOf: (isFrozen ? builtAt : lastSuccessAt)?.toISOString() ?? null,
+    currentAsOf: (isFrozen ? builtAt : lastDataAt)?.toISOString() ?? null,
   }
 }
 
