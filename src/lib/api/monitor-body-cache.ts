@@ -1,5 +1,5 @@
 import type { ActiveMonitor } from '@southerly/core'
-import { JsonBody } from './response'
+import { JsonBody } from './json-body'
 
 /** Returns a function that serialises `buildValue(monitors)`, again only when the monitors change. */
 export function createMonitorBodyCache(

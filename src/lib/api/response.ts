@@ -1,15 +1,4 @@
-import { hash } from 'node:crypto'
-
-/** A serialised value. A handler that returns the same instance again pays for it once. */
-export class JsonBody {
-  readonly bytes: Buffer<ArrayBuffer>
-  readonly digest: string
-
-  constructor(value: unknown) {
-    this.bytes = Buffer.from(JSON.stringify(value))
-    this.digest = hash('sha1', this.bytes, 'base64url')
-  }
-}
+import { JsonBody } from './json-body'
 
 function isNotModified(request: Request, opaqueTag: string): boolean {
   const isRead = request.method === 'GET' || request.method === 'HEAD'
