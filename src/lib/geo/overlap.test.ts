@@ -61,6 +61,12 @@ it('is accurate to 0.005 for polygons with 20,000 vertices', () => {
   expect(measureGeometries(buildCircle(0.4, 20_000), buildCircle(0.5, 20_000))).toBeCloseTo(0.64, 2)
 })
 
+it('is null for a ring with millions of self-crossings', () => {
+  const [positions] = buildCircle(0.5, 5001).coordinates
+  const star = buildPolygon(positions.map((_, index) => positions[(index * 2000) % 5001]))
+  expect(measureGeometries(star, buildCircle(0.5, 16))).toBeNull()
+})
+
 it('is null for polygons without area', () => {
   const first = buildPolygon([southWest, northEast])
   const second = buildPolygon([southEast, northWest])

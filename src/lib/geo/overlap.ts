@@ -7,8 +7,11 @@ import type { BoundingBox } from './sphere'
 type Ring = Position[]
 type MultiPolygon = Ring[][]
 
-/** Clipping time grows with the vertex count, so detail below this share of a shape's extent is removed. */
-const RELATIVE_TOLERANCE = 0.001
+/** Clipping blocks the event loop, for a time that is quadratic in the vertex count at worst. */
+const MAX_VERTEX_COUNT = 300
+
+/** Simplification tolerances as shares of a shape's extent, finest first. */
+const RELATIVE_TOLERANCES = [0.001, 0.01]
 
 /** The polygons of a geometry, prepared for repeated comparisons. */
 export interface OverlapShape {
@@ -24,6 +27,21 @@ function simplifyRing(ring: Ring, tolerance: number): Ring {
   return simplify(points, tolerance, true).map(({ x, y }) => [x, y])
 }
 
+/** Simplifies to at most `MAX_VERTEX_COUNT` vertices. Throws if the coarsest tolerance leaves more. */
+function simplifyPolygons(
+  polygons: MultiPolygon,
+  [west, south, east, north]: BoundingBox,
+): MultiPolygon {
+  const extent = Math.min(east - west, north - south)
+  for (const relativeTolerance of RELATIVE_TOLERANCES) {
+    const simplified = polygons.map((rings) =>
+      rings.map((ring) => simplifyRing(ring, relativeTolerance * extent)),
+    )
+    if (simplified.flat(2).length <= MAX_VERTEX_COUNT) return simplified
+  }
+  throw new RangeError(`polygons has over ${MAX_VERTEX_COUNT} vertices after simplification`)
+}
+
 /** Returns null if the geometry has no polygon. */
 export function prepareOverlapShape(geometry: Geometry): OverlapShape | null {
   const parts = listGeometryParts(geometry).filter((part) => part.type === 'Polygon')
@@ -31,16 +49,12 @@ export function prepareOverlapShape(geometry: Geometry): OverlapShape | null {
 
   const polygons = parts.map((part) => part.coordinates)
   const bounds = computeGeometryBounds({ type: 'GeometryCollection', geometries: parts })
-  const [west, south, east, north] = bounds
-  const tolerance = RELATIVE_TOLERANCE * Math.min(east - west, north - south)
   let validPolygons: MultiPolygon | undefined
   return {
     bounds,
     fingerprint: JSON.stringify(polygons),
     getValidPolygons: () => {
-      validPolygons ??= union(
-        polygons.map((rings) => rings.map((ring) => simplifyRing(ring, tolerance))),
-      )
+      validPolygons ??= union(simplifyPolygons(polygons, bounds))
       return validPolygons
     },
   }
@@ -94,7 +108,7 @@ export function measureOverlap(
     const ratio = computeRatio(computeArea(sharedPolygons))
     return ratio >= minRatio ? ratio : null
   } catch {
-    // polyclip-ts throws on some degenerate rings.
+    // A shape has too many vertices, or polyclip-ts rejected a degenerate ring.
     return null
   }
 }
