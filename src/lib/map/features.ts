@@ -1,6 +1,6 @@
 import type { MapArea, MapFeatures } from '@southerly/core'
 import { LRUCache } from 'lru-cache'
-import { JsonBody } from '../api/response'
+import { JsonBody } from '../api/json-body'
 import { listActiveMonitors } from '../conditions/air'
 import { getSnapshot } from '../conditions/database-snapshot'
 import { createDatasetCache } from '../conditions/dataset-cache'
