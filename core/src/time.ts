@@ -11,6 +11,8 @@ export interface TimeContext {
   timeZone: string
   /** The IANA zone of the phone. */
   deviceTimeZone: string
+  /** Set for text that is read later or elsewhere: every time carries its date and zone. */
+  isAbsolute?: boolean
 }
 
 const FORMAT_OPTIONS = {
@@ -77,6 +79,7 @@ function formatDayPrefix(date: Date, { now, timeZone }: TimeContext): string {
 
 /** Formats in the place's time, with the day unless it is today and the zone unless it is the phone's. */
 export function formatLocalTime(instant: Date | string, context: TimeContext): string {
+  if (context.isAbsolute) return formatAbsoluteTime(instant, context.timeZone)
   const date = new Date(instant)
   const clock = formatClock(date, context.timeZone)
   const isDeviceZone = clock === formatClock(date, context.deviceTimeZone)
