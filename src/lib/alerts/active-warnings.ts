@@ -52,6 +52,9 @@ export function listNearbyWarnings(
   const bounds = computeRadiusBounds(watch, watch.radiusKm)
   return warnings
     .filter(({ geometry }) => doBoxesIntersect(geometry.bounds, bounds))
-    .map((warning) => ({ warning, distanceKm: measureDistanceKm(warning.geometry, watch) }))
+    .map((warning) => ({
+      warning,
+      distanceKm: measureDistanceKm(warning.geometry, watch, watch.radiusKm),
+    }))
     .filter(({ distanceKm }) => distanceKm <= watch.radiusKm)
 }

@@ -31,7 +31,7 @@ function createNoveltyTest({
 
   return (watch, distanceKm) => {
     if (!isEligible(previous, watch)) return true
-    const previousDistanceKm = measureDistanceKm(previousGeometry, watch)
+    const previousDistanceKm = measureDistanceKm(previousGeometry, watch, watch.radiusKm)
     const isInsideWarning = current.kind === 'warning' && distanceKm === 0
     return isInsideWarning
       ? previousDistanceKm > 0 || isActionNew
@@ -48,10 +48,10 @@ export function matchFireChange(
   const geometry = prepareGeometry(change.current.geometry)
   const isNewToWatch = createNoveltyTest(change)
   for (const radiusKm of RADII_KM) {
-    for (const watch of index.search(radiusKm, expandBoundingBox(geometry.bounds, radiusKm))) {
-      if (!isEligible(change.current, watch)) continue
-      const distanceKm = measureDistanceKm(geometry, watch)
+    index.search(radiusKm, expandBoundingBox(geometry.bounds, radiusKm), (watch) => {
+      if (!isEligible(change.current, watch)) return
+      const distanceKm = measureDistanceKm(geometry, watch, radiusKm)
       if (distanceKm <= radiusKm && isNewToWatch(watch, distanceKm)) onMatch(watch, distanceKm)
-    }
+    })
   }
 }

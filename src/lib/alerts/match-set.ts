@@ -3,6 +3,9 @@ import type { Transaction } from '../db/client'
 import { insertOutboxRows, type NewOutboxRow } from '../db/outbox'
 import { getPriority, type AlertSnapshot } from './snapshot'
 
+/** The offsets of a match's fields. `previousMatch` links the matches of one installation. */
+const FIELDS = { previousMatch: 0, watchId: 1, snapshotIndex: 2, distanceMetres: 3 } as const
+const FIELD_COUNT = Object.keys(FIELDS).length
 const END_OF_LIST = -1
 
 export interface EnqueueResult {
@@ -12,18 +15,14 @@ export interface EnqueueResult {
 
 /**
  * Collects the matches of one poll and writes them as one outbox row per installation.
- * A poll can have millions of matches, so they are held in columns instead of an object each.
+ * A poll can have millions of matches, so they are packed into a typed array instead of an object each.
  */
 export class MatchSet {
+  private values = new Int32Array(0)
+  private matchCount = 0
   private readonly snapshotIndexes = new Map<AlertSnapshot, number>()
-  /** The head of each installation's linked list of matches. */
-  private readonly lastMatchByInstallation = new Map<number, number>()
-  private readonly columns = {
-    previousMatch: [] as number[],
-    watchId: [] as number[],
-    snapshotIndex: [] as number[],
-    distanceMetres: [] as number[],
-  }
+  /** By installation id, the offset in `values` of its last match. */
+  private readonly lastOffsets = new Map<number, number>()
 
   /** Matches that pass the same `snapshot` object share one stored snapshot. */
   add(
@@ -31,49 +30,58 @@ export class MatchSet {
     snapshot: AlertSnapshot,
     distanceKm: number,
   ): void {
-    const { columns, snapshotIndexes, lastMatchByInstallation } = this
-    let snapshotIndex = snapshotIndexes.get(snapshot)
-    if (snapshotIndex === undefined) {
-      snapshotIndex = snapshotIndexes.size
-      snapshotIndexes.set(snapshot, snapshotIndex)
+    const offset = this.matchCount * FIELD_COUNT
+    if (offset === this.values.length) {
+      const grownValues = new Int32Array(2 * offset + FIELD_COUNT)
+      grownValues.set(this.values)
+      this.values = grownValues
     }
-    columns.previousMatch.push(lastMatchByInstallation.get(watch.installationId) ?? END_OF_LIST)
-    lastMatchByInstallation.set(watch.installationId, columns.watchId.length)
-    columns.watchId.push(watch.id)
-    columns.snapshotIndex.push(snapshotIndex)
+    const { values, lastOffsets } = this
+    values[offset + FIELDS.previousMatch] = lastOffsets.get(watch.installationId) ?? END_OF_LIST
+    values[offset + FIELDS.watchId] = watch.id
+    values[offset + FIELDS.snapshotIndex] = this.getSnapshotIndex(snapshot)
     // Rounded up, because 0 means inside the area.
-    columns.distanceMetres.push(Math.ceil(distanceKm * 1000))
+    values[offset + FIELDS.distanceMetres] = Math.ceil(distanceKm * 1000)
+    lastOffsets.set(watch.installationId, offset)
+    this.matchCount += 1
   }
 
   async enqueue(transaction: Transaction, now: Date): Promise<EnqueueResult> {
-    const matchCount = this.columns.watchId.length
-    if (matchCount > 0) {
+    if (this.matchCount > 0) {
       const snapshots = [...this.snapshotIndexes.keys()]
       const snapshotIds = await insertSnapshots(transaction, snapshots, now)
-      await insertOutboxRows(
-        transaction,
-        this.groupRows(snapshotIds, snapshots.map(getPriority)),
-        now,
-      )
+      const rows = this.buildRows(snapshotIds, snapshots.map(getPriority))
+      await insertOutboxRows(transaction, rows, now)
     }
-    return { matchCount, pushCount: this.lastMatchByInstallation.size }
+    return { matchCount: this.matchCount, pushCount: this.lastOffsets.size }
   }
 
-  private *groupRows(snapshotIds: number[], priorities: number[]): Generator<NewOutboxRow> {
-    const { previousMatch, watchId, snapshotIndex, distanceMetres } = this.columns
-    for (const [installationId, lastMatch] of this.lastMatchByInstallation) {
+  private getSnapshotIndex(snapshot: AlertSnapshot): number {
+    const index = this.snapshotIndexes.get(snapshot)
+    if (index !== undefined) return index
+    this.snapshotIndexes.set(snapshot, this.snapshotIndexes.size)
+    return this.snapshotIndexes.size - 1
+  }
+
+  /** Yields rows in primary key order, which PostgreSQL indexes fastest. */
+  private *buildRows(snapshotIds: number[], priorities: number[]): Generator<NewOutboxRow> {
+    const { values, lastOffsets } = this
+    for (const installationId of Int32Array.from(lastOffsets.keys()).sort()) {
       const row: NewOutboxRow = {
         installationId,
-        priority: priorities[snapshotIndex[lastMatch]],
+        priority: -Infinity,
         watchIds: [],
         snapshotIds: [],
         distancesMetres: [],
       }
-      for (let match = lastMatch; match !== END_OF_LIST; match = previousMatch[match]) {
-        row.priority = Math.max(row.priority, priorities[snapshotIndex[match]])
-        row.watchIds.push(watchId[match])
-        row.snapshotIds.push(snapshotIds[snapshotIndex[match]])
-        row.distancesMetres.push(distanceMetres[match])
+      let offset = lastOffsets.get(installationId) ?? END_OF_LIST
+      while (offset !== END_OF_LIST) {
+        const snapshotIndex = values[offset + FIELDS.snapshotIndex]
+        row.priority = Math.max(row.priority, priorities[snapshotIndex])
+        row.watchIds.push(values[offset + FIELDS.watchId])
+        row.snapshotIds.push(snapshotIds[snapshotIndex])
+        row.distancesMetres.push(values[offset + FIELDS.distanceMetres])
+        offset = values[offset + FIELDS.previousMatch]
       }
       yield row
     }

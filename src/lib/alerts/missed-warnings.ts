@@ -30,7 +30,7 @@ export function findMissedWarnings(write: WatchWrite): NearbyWarning[] {
   return listNearbyWarnings(write.warnings, current).filter(({ warning, distanceKm }) => {
     if (!previous) return isNewerThanEdit(warning, write)
 
-    const previousDistanceKm = measureDistanceKm(warning.geometry, previous)
+    const previousDistanceKm = measureDistanceKm(warning.geometry, previous, previous.radiusKm)
     const isNewlyInRange = previousDistanceKm > previous.radiusKm
     const isNewlyCovered = distanceKm === 0 && previousDistanceKm > 0
     if (isNewlyCovered && current.isCurrentLocation) return true

@@ -59,12 +59,12 @@ export function matchReadings(index: WatchIndex, pass: Pm25Pass): void {
 
   for (const radiusKm of RADII_KM) {
     const rangeKm = Math.max(MONITOR_RANGE_KM, radiusKm)
-    for (const watch of index.search(radiusKm, expandBoundingBox(bounds, rangeKm))) {
+    index.search(radiusKm, expandBoundingBox(bounds, rangeKm), (watch) => {
       const origin = toUnitVector(watch)
       const nearestIndex = findNearestIndex(vectors, origin)
       const monitor = candidates[nearestIndex]
       const distanceKm = convertChordToKm(computeChord(origin, vectors[nearestIndex]))
-      if (distanceKm > rangeKm || !pass.updatedMonitors.has(monitor)) continue
+      if (distanceKm > rangeKm || !pass.updatedMonitors.has(monitor)) return
 
       const value = toTenths(monitor.latest.pm25)
       const threshold = toTenths(watch.pm25Threshold)
@@ -73,6 +73,6 @@ export function matchReadings(index: WatchIndex, pass: Pm25Pass): void {
       } else if (value * 100 < threshold * REARM_PERCENT) {
         pass.onRearm(watch)
       }
-    }
+    })
   }
 }

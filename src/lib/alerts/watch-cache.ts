@@ -3,11 +3,11 @@ import {
   selectDeletedWatchIds,
   selectWatchBatches,
   selectWatchCursor,
-  type MatchableWatch,
   type WatchCursor,
 } from '../db/alert-matching'
 import type { Database, Queryable, Transaction } from '../db/client'
 import { WatchIndex } from './watch-index'
+import { WatchTable } from './watch-table'
 
 /** The process's copy of the watches. `index` has every change up to `cursor`, and perhaps later ones. */
 let cache: { cursor: WatchCursor; index: WatchIndex } | null = null
@@ -15,9 +15,11 @@ let cache: { cursor: WatchCursor; index: WatchIndex } | null = null
 /** Settles when the load that `warmWatchCache` started has ended. */
 let warmUp: Promise<unknown> = Promise.resolve()
 
-async function loadWatches(sql: Queryable, afterRevision: number): Promise<MatchableWatch[]> {
-  const watches: MatchableWatch[] = []
-  for await (const batch of selectWatchBatches(sql, afterRevision)) watches.push(...batch)
+async function loadWatches(sql: Queryable, afterRevision: number): Promise<WatchTable> {
+  const watches = new WatchTable()
+  for await (const batch of selectWatchBatches(sql, afterRevision)) {
+    for (const watch of batch) watches.append(watch)
+  }
   return watches
 }
 

@@ -15,6 +15,7 @@ import {
   type NearestPoint,
 } from './arc-tree'
 import {
+  EARTH_RADIUS_KM,
   computeBearing,
   computeChord,
   convertChordToKm,
@@ -76,8 +77,9 @@ function findNearestPoint(
   geometry: PreparedGeometry,
   origin: Vector,
   originLon: number,
+  maxChord: number,
 ): NearestPoint {
-  const nearest = { point: origin, chord: Infinity }
+  const nearest = { point: origin, chord: maxChord }
   for (const part of geometry.parts) {
     const isInside = countCrossingsToNorth(part, origin, originLon) % 2 === 1
     if (isInside) return { point: origin, chord: 0 }
@@ -86,15 +88,23 @@ function findNearestPoint(
   return nearest
 }
 
-/** Measures to the nearest part on a sphere. Inside a polygon the distance is 0; a hole is outside. */
-export function measureDistanceKm(geometry: PreparedGeometry, origin: Coordinates): number {
-  return convertChordToKm(findNearestPoint(geometry, toUnitVector(origin), origin.lon).chord)
+/** Returns the distance of `measureProximity` if it is at most `maxKm`, and otherwise some greater value. */
+export function measureDistanceKm(
+  geometry: PreparedGeometry,
+  origin: Coordinates,
+  maxKm: number,
+): number {
+  // An arc is longer than its chord, so this bound excludes nothing within `maxKm`.
+  const maxChord = maxKm / EARTH_RADIUS_KM
+  return convertChordToKm(
+    findNearestPoint(geometry, toUnitVector(origin), origin.lon, maxChord).chord,
+  )
 }
 
-/** Returns the distance of `measureDistanceKm` with its bearing. */
+/** Measures to the nearest part on a sphere. Inside a polygon the distance is 0; a hole is outside. */
 export function measureProximity(geometry: PreparedGeometry, origin: Coordinates): Proximity {
   const originVector = toUnitVector(origin)
-  const nearest = findNearestPoint(geometry, originVector, origin.lon)
+  const nearest = findNearestPoint(geometry, originVector, origin.lon, Infinity)
   return {
     distanceKm: convertChordToKm(nearest.chord),
     bearingDegrees: nearest.chord === 0 ? null : computeBearing(originVector, nearest.point),

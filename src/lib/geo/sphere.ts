@@ -1,7 +1,7 @@
 import type { Coordinates } from '@southerly/core'
 
 /** The IUGG mean radius. */
-const EARTH_RADIUS_KM = 6371.0088
+export const EARTH_RADIUS_KM = 6371.0088
 const RADIANS_PER_DEGREE = Math.PI / 180
 
 export interface Vector {
