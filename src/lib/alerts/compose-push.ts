@@ -39,10 +39,13 @@ function countSubjects(matches: Match[]): number {
   return new Set(matches.map(getSubject)).size
 }
 
-/** A phone that was offline may get only the last push, which therefore names what outranks it. */
+/**
+ * A phone that was offline may get only the last push, so it names the active warnings that outrank it:
+ * those at a higher level, and those at the same level that cover a place while its lead does not.
+ */
 function describeHigherWarnings({ watches, activeWarnings }: PushInput, lead: Match): string {
   const leadPriority = getPriority(lead.snapshot)
-  const warnings = activeWarnings.filter(({ snapshot }) => getPriority(snapshot) > leadPriority)
+  const warnings = activeWarnings.filter(({ snapshot }) => getPriority(snapshot) >= leadPriority)
   const matches = watches
     .flatMap((watch) =>
       listNearbyWarnings(warnings, watch).map(({ warning, distanceKm }) => ({
@@ -50,6 +53,10 @@ function describeHigherWarnings({ watches, activeWarnings }: PushInput, lead: Ma
         snapshot: warning.snapshot,
         distanceKm,
       })),
+    )
+    .filter(
+      ({ snapshot, distanceKm }) =>
+        getPriority(snapshot) > leadPriority || (distanceKm === 0 && lead.distanceKm > 0),
     )
     .sort(compareMatches)
   if (matches.length === 0) return ''

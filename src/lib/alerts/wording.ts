@@ -125,6 +125,6 @@ export function describeActiveWarning(
   const action = snapshot.action ? `: ${truncateText(snapshot.action)}` : ''
   return joinSentences([
     `${getFireLabel(snapshot)} still active for ${watch.name} (${distance})${action}`,
-    otherCount > 0 ? `${formatCount(otherCount, 'other higher warning')} also active` : '',
+    otherCount > 0 ? `${formatCount(otherCount, 'other warning')} also active` : '',
   ])
 }

@@ -32,28 +32,31 @@ export function beginDelivery<Result extends object | void>(
   }) as Promise<Result>
 }
 
-/** Leases the installations whose due pushes have the highest priority. Returns their ids. */
+/** Leases the installations whose due pushes have the highest priority. Returns their ids in that order. */
 export async function acquireLeases(
   transaction: Transaction,
   { holderId, maxCount, now, expiresAt }: LeaseRequest,
 ): Promise<number[]> {
   const leases = await transaction<{ installationId: number }[]>`
     with due as (
-      select installation_id from outbox
+      select installation_id, priority from outbox
       where due_at <= ${now} and (
         select expires_at > ${now} from push_leases where installation_id = outbox.installation_id
       ) is not true
       order by priority desc, due_at, id
       limit ${maxCount}
       for update skip locked
+    ), leased as (
+      insert into push_leases (installation_id, holder_id, expires_at)
+      select installation_id, ${holderId}, ${expiresAt} from due
+      group by installation_id order by installation_id
+      on conflict (installation_id) do update
+        set holder_id = excluded.holder_id, expires_at = excluded.expires_at
+        where push_leases.expires_at <= ${now}
+      returning installation_id
     )
-    insert into push_leases (installation_id, holder_id, expires_at)
-    select installation_id, ${holderId}, ${expiresAt} from due
-    group by installation_id order by installation_id
-    on conflict (installation_id) do update
-      set holder_id = excluded.holder_id, expires_at = excluded.expires_at
-      where push_leases.expires_at <= ${now}
-    returning installation_id`
+    select installation_id from due where installation_id = any(array(select * from leased))
+    group by installation_id order by max(priority) desc, installation_id`
   return leases.map(({ installationId }) => installationId)
 }
 
