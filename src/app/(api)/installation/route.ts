@@ -8,3 +8,5 @@ export const PUT = defineInstallationRoute(async (context) =>
 )
 
 export const DELETE = defineInstallationRoute(removeInstallation)
+
+export { GET, OPTIONS, PATCH, POST } from '@/lib/api/unsupported-methods'

@@ -10,3 +10,5 @@ export const PUT = defineInstallationRoute(async (context) =>
 export const DELETE = defineInstallationRoute((context) =>
   removeWatch(context, parsePlaceId(context)),
 )
+
+export { GET, OPTIONS, PATCH, POST } from '@/lib/api/unsupported-methods'

@@ -7,3 +7,5 @@ export const POST = defineInstallationRoute(async (context) => {
   await enforceTestAlertLimit(context)
   await enqueueTestAlert(context, placeId)
 })
+
+export { DELETE, GET, OPTIONS, PATCH, PUT } from '@/lib/api/unsupported-methods'
