@@ -12,6 +12,8 @@ interface ChipProps extends Pick<TouchableProps, 'onPress' | 'disabled' | 'style
   isSelected: boolean
   icon?: IconName
   count?: number | string
+  /** Defaults to the visible text. */
+  accessibilityLabel?: string
 }
 
 export function Chip({
@@ -19,6 +21,7 @@ export function Chip({
   isSelected,
   icon,
   count,
+  accessibilityLabel,
   style,
   ...touchableProps
 }: ChipProps): ReactNode {
@@ -26,7 +29,7 @@ export function Chip({
   const text = count === undefined ? label : `${label} ${count}`
   return (
     <Touchable
-      accessibilityLabel={text}
+      accessibilityLabel={accessibilityLabel ?? text}
       aria-checked={isSelected}
       style={[styles.touchArea, style]}
       {...touchableProps}

@@ -54,8 +54,13 @@ export function createFiresResource(
   return { path, schema: nearbyFiresSchema, refreshIntervalMs: FIRE_REFRESH_MS }
 }
 
-export function createFireDetailResource(eventId: string): Resource<FireDetail> {
-  const path = `/fires/${encodeURIComponent(eventId)}`
+/** With `origin`, the response includes the distance from that point. */
+export function createFireDetailResource(
+  eventId: string,
+  origin?: Coordinates,
+): Resource<FireDetail> {
+  const query = origin ? `?${formatPointQuery(origin)}` : ''
+  const path = `/fires/${encodeURIComponent(eventId)}${query}`
   return { path, schema: fireDetailSchema, refreshIntervalMs: FIRE_REFRESH_MS }
 }
 
