@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { COLORS, SPACING } from '@/constants/theme'
+import { WORDING } from '@/constants/wording'
+import { PUSH_FAILURE_CAUSES } from '@/lib/alerts/push-status'
+import type { Delivery } from '@/lib/alerts/useDelivery'
+import { useServices } from '@/lib/contexts/ServicesContext'
+import { showToast } from '@/lib/toast'
+import { AppText } from '../AppText'
+import { Button } from '../Button'
+import { CardBody } from '../Card'
+import { Icon } from '../Icon'
+
+export function NotificationsOffRow({ delivery }: { delivery: Delivery }): ReactNode {
+  const { openSystemSettings } = useServices()
+  const cause = PUSH_FAILURE_CAUSES[delivery.pushStatus]
+
+  function openSettings(): void {
+    openSystemSettings().catch(() => showToast('The system settings could not be opened.'))
+  }
+
+  return (
+    <CardBody>
+      <View accessible role="alert" style={styles.message}>
+        <Icon name="notifications-off" size={20} />
+        <View style={styles.text}>
+          <AppText variant="heading">{WORDING.notificationsOff}</AppText>
+          {cause !== undefined && <AppText variant="detail">{`Cause: ${cause}`}</AppText>}
+          <AppText variant="detail" color={COLORS.muted}>
+            Alerts appear only in the app, under the bell on Home.
+          </AppText>
+        </View>
+      </View>
+      {delivery.permission === 'prompt' && (
+        <Button label="Allow notifications" onPress={delivery.requestPermission} />
+      )}
+      <Button label="Open Settings" variant="secondary" onPress={openSettings} />
+    </CardBody>
+  )
+}
+
+const styles = StyleSheet.create({
+  message: { flexDirection: 'row', gap: SPACING.md },
+  text: { flex: 1, gap: SPACING.xs },
+})
