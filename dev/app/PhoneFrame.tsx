@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { COLORS } from '@/constants/theme'
+import { NotificationBanner } from './notifications/NotificationBanner'
 import { DEV_SETTINGS } from './settings'
 
 /** Limits the app to a phone's width, and marks it while the data is made up. */
@@ -15,6 +16,7 @@ export function PhoneFrame({ children }: PropsWithChildren): ReactNode {
           </AppText>
         )}
         {children}
+        <NotificationBanner />
       </View>
     </View>
   )

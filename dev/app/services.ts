@@ -3,6 +3,8 @@ import type { Services } from '@/lib/services'
 import { showToast } from '@/lib/toast'
 import { browserCacheFiles } from './cache-files'
 import { LeafletSurface } from './map/LeafletSurface'
+import { browserNotifications } from './notifications/service'
+import { createBrowserPushChannel } from './push-channel'
 import { DEV_SETTINGS } from './settings'
 
 export function createBrowserServices(): Services {
@@ -10,6 +12,8 @@ export function createBrowserServices(): Services {
     apiUrl: DEV_SETTINGS.apiUrl,
     keyValueStorage: AsyncStorage,
     cacheFiles: browserCacheFiles,
+    pushChannel: createBrowserPushChannel(DEV_SETTINGS.pushUrl),
+    notifications: browserNotifications,
     MapSurface: DEV_SETTINGS.hasMapsKey ? LeafletSurface : null,
     focusView: (view) => (view as unknown as HTMLElement).focus({ preventScroll: true }),
     openSystemSettings: async () => showToast('On a phone, this opens the system settings.'),

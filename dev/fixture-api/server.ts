@@ -21,11 +21,13 @@ import { isCovered } from '@/lib/geo/coverage'
 import { SOURCES } from '@/lib/sources/catalog'
 import { listenOnLoopback, type RunningServer } from '../listen'
 import { buildDefaultFixtures, type Fixtures } from './fixtures'
+import { addInstallationRoutes, type InstallationFixtures } from './installation-routes'
 import { addMapRoutes } from './map-routes'
 import { buildConditions, buildSource, listFires, listForecasts, listReadings } from './responses'
 
 export interface FixtureApi extends RunningServer {
   fixtures: Fixtures
+  installations: InstallationFixtures
   /** By path, or `*` for every path. */
   faults: Map<string, 'hang' | 'serverError'>
   requests: { method: string; path: string; headers: Headers; status: number }[]
@@ -101,9 +103,10 @@ export async function startFixtureApi(): Promise<FixtureApi> {
   })
   addDataRoutes(app, fixtures)
   addMapRoutes(app, fixtures)
+  const installations = addInstallationRoutes(app)
 
   const server = await listenOnLoopback(
     getRequestListener(app.fetch, { overrideGlobalObjects: false }),
   )
-  return { ...server, fixtures, faults, requests }
+  return { ...server, fixtures, installations, faults, requests }
 }

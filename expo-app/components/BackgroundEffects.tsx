@@ -1,7 +1,11 @@
+import { usePushHandling } from '@/lib/alerts/usePushHandling'
 import { useLocationTracking } from '@/lib/hooks/useCurrentLocation'
+import { useSyncEngine } from '@/lib/sync/useSync'
 
 /** Runs the work that continues on every screen. It is a leaf, so its updates re-render nothing else. */
 export function BackgroundEffects(): null {
   useLocationTracking()
+  useSyncEngine()
+  usePushHandling()
   return null
 }

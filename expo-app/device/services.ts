@@ -4,6 +4,7 @@ import { AccessibilityInfo, Share } from 'react-native'
 import type { Services } from '@/lib/services'
 import { createCacheFiles } from './cache-files'
 import { getMapSurface } from './map'
+import { createNotificationService } from './notifications'
 
 export function createDeviceServices(): Services {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL
@@ -12,6 +13,9 @@ export function createDeviceServices(): Services {
     apiUrl,
     keyValueStorage: AsyncStorage,
     cacheFiles: createCacheFiles(),
+    // PUSH CHANNEL: replace null with the operator's AppPushChannel. See docs/alerts.md.
+    pushChannel: null,
+    notifications: createNotificationService(),
     MapSurface: getMapSurface(),
     focusView: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     openSystemSettings: openSettings,

@@ -1,15 +1,23 @@
+import { Platform } from 'react-native'
+import { loadAlertState, type AlertState } from './alerts/alert-state'
 import { ApiClient } from './api/client'
 import { ResponseCache } from './api/response-cache'
 import type { DataServices, KeyValueStorage } from './services'
 import { loadDocumentStore, type DocumentStore } from './storage/document-store'
 import { USER_DATA_DOCUMENT, type UserData } from './storage/user-data'
+import { createSyncApi } from './sync/sync-api'
+import { SyncEngine } from './sync/sync-engine'
+import { SYNC_STATE_DOCUMENT, type SyncState } from './sync/sync-state'
 
 /** The stored state and the API client. It does not depend on React. */
 export interface Runtime {
   /** Use this, not `services.keyValueStorage`, to load other documents. */
   storage: KeyValueStorage
   userData: DocumentStore<UserData>
+  syncState: DocumentStore<SyncState>
+  alertState: DocumentStore<AlertState>
   api: ApiClient
+  syncEngine: SyncEngine
 }
 
 /** Wraps `storage` so that a failed write deletes the response cache to free space, then runs again. */
@@ -32,11 +40,19 @@ async function createRuntime(services: DataServices): Promise<Runtime> {
   const cache = new ResponseCache(services.cacheFiles)
   const storage = addCacheEviction(services.keyValueStorage, cache)
   const userData = await loadDocumentStore(storage, USER_DATA_DOCUMENT)
-  return {
-    storage,
+  const [syncState, alertState] = await Promise.all([
+    loadDocumentStore(storage, SYNC_STATE_DOCUMENT),
+    loadAlertState(storage, userData),
+  ])
+  const api = new ApiClient(services.apiUrl, () => userData.getState().installId, cache)
+  const syncEngine = new SyncEngine({
     userData,
-    api: new ApiClient(services.apiUrl, () => userData.getState().installId, cache),
-  }
+    syncState,
+    api: createSyncApi(api.http),
+    pushChannel: services.pushChannel,
+    platform: Platform.OS,
+  })
+  return { storage, userData, syncState, alertState, api, syncEngine }
 }
 
 const runtimes = new WeakMap<DataServices, Promise<Runtime>>()

@@ -1,4 +1,6 @@
+import type { AppPushChannel } from '@southerly/core'
 import type { View } from 'react-native'
+import type { NotificationService } from './alerts/notifications'
 import type { MapSurface } from './map/surface'
 
 /** The subset of AsyncStorage that the app uses. */
@@ -25,12 +27,15 @@ export interface DataServices {
   apiUrl: string
   keyValueStorage: KeyValueStorage
   cacheFiles: CacheFiles
+  /** Null if the build has none, in which case alerts reach only the in-app history. */
+  pushChannel: AppPushChannel | null
 }
 
 /** Everything platform-specific. The entry point passes an implementation to `Root`. */
 export interface Services extends DataServices {
   /** Null if the build has no Maps key. */
   MapSurface: MapSurface | null
+  notifications: NotificationService
   /** Moves the screen reader's focus. */
   focusView(view: View): void
   openSystemSettings(): Promise<void>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
+import { AlertsBell } from '@/components/alerts/AlertsBell'
 import { PlaceCardList } from '@/components/home/PlaceCardList'
 import { IconButton } from '@/components/IconButton'
 import { TabScreen } from '@/components/Screen'
@@ -12,11 +13,14 @@ export default function HomeRoute(): ReactNode {
       title="Southerly"
       states={states}
       actions={
-        <IconButton
-          icon="add"
-          accessibilityLabel="Add a place"
-          onPress={() => router.push('/search')}
-        />
+        <>
+          <AlertsBell />
+          <IconButton
+            icon="add"
+            accessibilityLabel="Add a place"
+            onPress={() => router.push('/search')}
+          />
+        </>
       }
     >
       <PlaceCardList states={states} />
