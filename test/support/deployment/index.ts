@@ -80,6 +80,7 @@ async function createDeployment(cleanups: CleanupStack) {
     clock,
     scenario,
     pushService,
+    waitForPollJobs,
 
     /** Starts the entry of `npm run worker`: every source, in real time. Resolves after the first polls. */
     startProductionWorker: (variables = {}) => startWorkerEntry(['src/worker/main.ts'], variables),
