@@ -39,6 +39,8 @@ export function ConfirmDialog({
 
   return (
     <Modal
+      role="alertdialog"
+      accessibilityLabel={title}
       isVisible={answer === null}
       animationIn="fadeIn"
       animationOut="fadeOut"
@@ -58,12 +60,7 @@ export function ConfirmDialog({
       onModalShow={() => questionRef.current && focusView(questionRef.current)}
       onModalHide={() => onClose(answer === 'confirmed')}
     >
-      <Card
-        role="alertdialog"
-        accessibilityLabel={title}
-        onAccessibilityEscape={cancelAction}
-        style={styles.dialog}
-      >
+      <Card onAccessibilityEscape={cancelAction} style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View ref={questionRef} accessible tabIndex={-1} style={styles.question}>
             <AppText variant="title" role="heading">

@@ -1,7 +1,8 @@
-import { MONITOR_RANGE_KM, type Source, type StateCode } from '@southerly/core'
+import { MONITOR_RANGE_KM, type StateCode } from '@southerly/core'
 import type { ReactNode } from 'react'
-import type { BrowseArea } from '@/lib/browse/list-areas'
+import { listMonitorsInRange, type BrowseArea } from '@/lib/browse/list-areas'
 import { compareNames } from '@/lib/browse/list-monitors'
+import type { BrowseData } from '@/lib/browse/useBrowseData'
 import { openAddPlace } from '@/lib/places/add-place-route'
 import { describeLocation } from '@/lib/places/describe-location'
 import { GroupedList } from '../GroupedList'
@@ -9,10 +10,9 @@ import { LinkRow, Row, RowGroup } from '../RowGroup'
 import { MonitorRow } from './MonitorRow'
 import { OutageNotice } from './OutageNotice'
 
-interface AreaDetailProps {
+interface AreaDetailProps extends BrowseData {
   state: StateCode
   area: BrowseArea
-  unavailableSources: Source[]
 }
 
 function SaveAreaRow({ area: { name, point, localities } }: { area: BrowseArea }): ReactNode {
@@ -24,7 +24,7 @@ function SaveAreaRow({ area: { name, point, localities } }: { area: BrowseArea }
       <LinkRow
         icon="bookmark-outline"
         label={`Save ${name} as a place`}
-        detail={centre === null ? undefined : `Measured from ${centre}`}
+        detail={centre === null ? undefined : `Centred on ${centre}`}
         onPress={() => openAddPlace({ name, ...point })}
       />
     </RowGroup>
@@ -32,11 +32,17 @@ function SaveAreaRow({ area: { name, point, localities } }: { area: BrowseArea }
 }
 
 /** The monitors and localities of `area`. Each of them opens Add Place. */
-export function AreaDetail({ state, area, unavailableSources }: AreaDetailProps): ReactNode {
-  const monitorsTitle = area.kind === 'city' ? `Monitors within ${MONITOR_RANGE_KM} km` : 'Monitors'
-  const monitorRows = area.monitors.map((monitor) => (
-    <MonitorRow key={monitor.id} monitor={monitor} />
-  ))
+export function AreaDetail({
+  state,
+  area,
+  monitors: allMonitors,
+  unavailableSources,
+}: AreaDetailProps): ReactNode {
+  // Most regions have no monitor of their own, so they list those in range, as a city does.
+  const rangeOrigin = area.kind === 'city' || area.monitors.length === 0 ? area.point : null
+  const monitors = rangeOrigin ? listMonitorsInRange(allMonitors, rangeOrigin) : area.monitors
+  const monitorsTitle = rangeOrigin ? `Monitors within ${MONITOR_RANGE_KM} km` : 'Monitors'
+  const monitorRows = monitors.map((monitor) => <MonitorRow key={monitor.id} monitor={monitor} />)
   const localityRows = [...area.localities]
     .sort(compareNames)
     .map((locality) => (

@@ -12,7 +12,8 @@ export function StateList({ monitors, unavailableSources }: BrowseData): ReactNo
 
   function describeState(state: StateCode): string {
     if (unavailableSources.some((source) => source.state === state)) return 'Air data unavailable'
-    return formatCount(monitors.filter((monitor) => monitor.state === state).length, 'monitor')
+    const monitorCount = monitors.filter((monitor) => monitor.state === state).length
+    return monitorCount === 0 ? 'No monitor is reporting' : formatCount(monitorCount, 'monitor')
   }
 
   return (

@@ -27,7 +27,7 @@ export function CurrentLocationGroup(): ReactNode {
         <SwitchRow
           icon="navigate-outline"
           label="Current location"
-          detail={isLocating ? 'Finding your location…' : 'Read only while the app is open'}
+          detail={isLocating ? 'Finding your location…' : 'Used only while the app is open'}
           value={place !== undefined || isLocating}
           disabled={isLocating}
           onValueChange={changeSetting}

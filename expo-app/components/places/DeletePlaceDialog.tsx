@@ -18,7 +18,9 @@ export function DeletePlaceDialog({
 }: DeletePlaceDialogProps): ReactNode {
   const saveUserData = useSaveUserData()
   const { enabled: isWatched } = useWatchSettings(place.id)
-  const consequence = isWatched ? 'It leaves Home and its alerts stop.' : 'It leaves Home.'
+  const consequence = isWatched
+    ? 'Its card is removed and its alerts stop.'
+    : 'Its card is removed.'
 
   async function closeDialog(isConfirmed: boolean): Promise<void> {
     onClose()

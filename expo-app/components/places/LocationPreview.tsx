@@ -12,6 +12,7 @@ import { MonitorReadingRow } from '../air/MonitorReadingRow'
 import { CardBody } from '../Card'
 import { FireOverview } from '../fires/FireOverview'
 import { IconText } from '../IconText'
+import { OfflineBanner } from '../OfflineBanner'
 import { OUTSIDE_COVERAGE_STATUS } from '../ResourceView'
 import { Row } from '../RowGroup'
 import { SkeletonBody } from '../Skeleton'
@@ -40,8 +41,16 @@ export function LocationPreview({
   point: Coordinates
   radiusKm: RadiusKm
 }): ReactNode {
-  const { data: conditions, failure } = useResource(createConditionsResource(point, radiusKm))
-  if (conditions?.isCovered) return <ConditionsPreview conditions={conditions} />
+  const state = useResource(createConditionsResource(point, radiusKm))
+  const { data: conditions, failure } = state
+  if (conditions?.isCovered) {
+    return (
+      <>
+        <ConditionsPreview conditions={conditions} />
+        <OfflineBanner states={[state]} />
+      </>
+    )
+  }
   if (conditions) {
     const { icon, title, message } = OUTSIDE_COVERAGE_STATUS
     return <Row icon={icon} label={title} detail={message} />

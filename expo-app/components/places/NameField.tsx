@@ -1,9 +1,10 @@
 import { MAX_PLACE_NAME_LENGTH } from '@southerly/core'
 import type { ReactNode, Ref } from 'react'
-import { StyleSheet, TextInput, View } from 'react-native'
-import { COLORS, CORNER_RADII, SPACING, TEXT_STYLES } from '@/constants/theme'
+import { StyleSheet, View, type TextInput } from 'react-native'
+import { COLORS, SPACING } from '@/constants/theme'
 import { AppText } from '../AppText'
 import { IconText } from '../IconText'
+import { TextField } from './TextField'
 
 interface NameFieldProps {
   value: string
@@ -23,20 +24,13 @@ export function NameField({ value, error, onChange, ref }: NameFieldProps): Reac
           {`${[...value].length} of ${MAX_PLACE_NAME_LENGTH}`}
         </AppText>
       </View>
-      <TextInput
+      <TextField
         ref={ref}
         accessibilityLabel="Name"
         placeholder="Home, Mum’s, the farm…"
-        placeholderTextColor={COLORS.muted}
-        selectionColor={COLORS.accent}
-        keyboardAppearance="dark"
         enterKeyHint="done"
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
         value={value}
         onChangeText={onChange}
-        style={[styles.input, error !== undefined && styles.invalidInput]}
       />
       {error !== undefined && (
         <View accessible role="alert" aria-live="polite" style={styles.error}>
@@ -56,17 +50,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.lg,
   },
-  input: {
-    minHeight: 52,
-    paddingHorizontal: SPACING.lg,
-    borderWidth: 1,
-    borderColor: COLORS.separator,
-    borderRadius: CORNER_RADII.card,
-    outlineColor: COLORS.accent,
-    backgroundColor: COLORS.raised,
-    color: COLORS.text,
-    fontSize: TEXT_STYLES.heading.fontSize,
-  },
-  invalidInput: { borderColor: COLORS.text },
   error: { paddingHorizontal: SPACING.lg },
 })

@@ -1,6 +1,7 @@
 import type { Coordinates } from '@southerly/core'
 import { useState, type ReactNode } from 'react'
 import { COLORS } from '@/constants/theme'
+import { useServices } from '@/lib/contexts/ServicesContext'
 import { useGazetteer } from '@/lib/hooks/useGazetteer'
 import {
   describeLocation,
@@ -21,21 +22,26 @@ interface PinStepProps {
 
 /** The map step of Add and Edit Place. The pin takes effect only when it is confirmed. */
 export function PinStep({ initialPoint, onSelect }: PinStepProps): ReactNode {
+  const { MapSurface } = useServices()
   const [point, setPoint] = useState(initialPoint)
   const localities = useGazetteer().data?.places ?? []
   return (
     <DetailScreen title="Drop a pin">
       <PinPicker value={point} onChange={setPoint} />
-      <ActionBar>
-        <IconText icon="location" color={point ? COLORS.text : COLORS.muted}>
-          {point ? (describeLocation(point, localities) ?? formatCoordinates(point)) : 'No pin yet'}
-        </IconText>
-        <Button
-          label="Use this location"
-          disabled={point === null}
-          onPress={() => point && onSelect(nameLocation(point, localities))}
-        />
-      </ActionBar>
+      {MapSurface && (
+        <ActionBar>
+          <IconText icon="location" color={point ? COLORS.text : COLORS.muted}>
+            {point
+              ? (describeLocation(point, localities) ?? formatCoordinates(point))
+              : 'No pin yet'}
+          </IconText>
+          <Button
+            label="Use this location"
+            disabled={point === null}
+            onPress={() => point && onSelect(nameLocation(point, localities))}
+          />
+        </ActionBar>
+      )}
     </DetailScreen>
   )
 }

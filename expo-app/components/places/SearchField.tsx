@@ -1,8 +1,9 @@
 import { useRef, type ReactNode } from 'react'
-import { StyleSheet, TextInput, View } from 'react-native'
-import { COLORS, CORNER_RADII, MIN_TOUCH_SIZE, SPACING, TEXT_STYLES } from '@/constants/theme'
+import { StyleSheet, View, type TextInput } from 'react-native'
+import { COLORS, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme'
 import { Icon } from '../Icon'
 import { IconButton } from '../IconButton'
+import { TextField } from './TextField'
 
 const MAX_QUERY_LENGTH = 80
 
@@ -22,18 +23,12 @@ export function SearchField({
 
   return (
     <View style={styles.field}>
-      <TextInput
+      <TextField
         ref={inputRef}
         role="searchbox"
         accessibilityLabel="Search places"
-        placeholder="Town, suburb, monitor or coordinates"
-        placeholderTextColor={COLORS.muted}
-        selectionColor={COLORS.accent}
-        keyboardAppearance="dark"
+        placeholder="Town, monitor or coordinates"
         enterKeyHint="search"
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
         autoFocus
         maxLength={MAX_QUERY_LENGTH}
         value={value}
@@ -62,16 +57,7 @@ const styles = StyleSheet.create({
     marginTop: SPACING.xs,
     marginBottom: SPACING.sm,
   },
-  input: {
-    minHeight: 50,
-    paddingLeft: 48,
-    paddingRight: MIN_TOUCH_SIZE,
-    borderRadius: CORNER_RADII.card,
-    outlineColor: COLORS.accent,
-    backgroundColor: COLORS.raised,
-    color: COLORS.text,
-    fontSize: TEXT_STYLES.heading.fontSize,
-  },
+  input: { paddingHorizontal: MIN_TOUCH_SIZE + SPACING.xs },
   searchIcon: { position: 'absolute', left: SPACING.lg, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 })

@@ -1,4 +1,4 @@
-import type { Coordinates, Locality } from '@southerly/core'
+import { STATE_LABELS, type Coordinates, type Locality } from '@southerly/core'
 import type { ReactNode } from 'react'
 import {
   describeLocation,
@@ -19,10 +19,10 @@ const ENTRY_ICONS: Record<SearchEntry['kind'], IconName> = {
   monitor: 'radio-outline',
 }
 
-function describeEntry({ kind, name, regionName }: SearchEntry): string | undefined {
+function describeEntry({ kind, state, regionName }: SearchEntry): string {
   if (kind === 'region') return 'Region'
   if (kind === 'monitor') return 'Air monitor'
-  return regionName === null || regionName === name ? undefined : regionName
+  return regionName === null ? STATE_LABELS[state] : `${regionName} area`
 }
 
 interface NameResultListProps {

@@ -12,6 +12,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { COLORS, SPACING } from '@/constants/theme'
 import { WORDING } from '@/constants/wording'
+import { BandScale } from '../air/BandScale'
 import { CategoryChip } from '../air/CategoryChip'
 import { AppText } from '../AppText'
 import { Card, CardBody, CardHeader } from '../Card'
@@ -54,6 +55,7 @@ export function CategoryGuide(): ReactNode {
           <AppText variant="detail" color={COLORS.muted}>
             {WORDING.pm25Note}
           </AppText>
+          <BandScale />
         </CardBody>
       </Card>
       <RowGroup

@@ -42,11 +42,11 @@ export function SourceRow({ source }: { source: Source }): ReactNode {
   const { name, coverage, attribution, attributionUrl } = source
   const status = getDisplayedStatus(source, now)
   const lastUpdate = formatLastUpdate(source, now)
-  const description = `${coverage}. ${formatCadence(source.cadenceMinutes)}.`
+  const cadence = formatCadence(source.cadenceMinutes)
   return (
     <Touchable
       role="link"
-      accessibilityLabel={`${name}. ${DISPLAYED_STATUS_LABELS[status]}. ${lastUpdate}. ${description} Credit: ${attribution}`}
+      accessibilityLabel={`${name}. ${DISPLAYED_STATUS_LABELS[status]}. ${lastUpdate}. ${coverage}. ${cadence}. Credit: ${attribution}`}
       onPress={() => openWebUrl(attributionUrl)}
       style={styles.row}
     >
@@ -63,7 +63,7 @@ export function SourceRow({ source }: { source: Source }): ReactNode {
         </AppText>
       </View>
       <AppText variant="detail" color={COLORS.muted}>
-        {description}
+        {`${coverage}\n${cadence}`}
       </AppText>
       <AppText variant="caption" color={COLORS.muted}>
         {`Credit: ${attribution}`}

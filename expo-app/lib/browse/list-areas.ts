@@ -41,6 +41,13 @@ function isWithinRange(from: Coordinates, to: Coordinates): boolean {
   return computeDistanceKm(from, to) <= MONITOR_RANGE_KM
 }
 
+export function listMonitorsInRange(
+  monitors: BrowseMonitor[],
+  point: Coordinates,
+): BrowseMonitor[] {
+  return monitors.filter((monitor) => isWithinRange(point, monitor))
+}
+
 function buildAreaId(kind: BrowseArea['kind'], name: string): string {
   return [kind, ...splitWords(name)].join('-')
 }
@@ -66,7 +73,7 @@ export function listAreas(
     kind: 'city',
     name,
     point: { lat, lon },
-    monitors: allMonitors.filter((monitor) => isWithinRange({ lat, lon }, monitor)),
+    monitors: listMonitorsInRange(allMonitors, { lat, lon }),
     localities: [],
   }))
   const regions = gazetteer.regions

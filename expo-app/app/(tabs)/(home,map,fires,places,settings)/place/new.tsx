@@ -5,5 +5,10 @@ import { parseAddPlaceParams, type AddPlaceParams } from '@/lib/places/add-place
 
 export default function AddPlaceRoute(): ReactNode {
   const params = useLocalSearchParams<AddPlaceParams>()
-  return <AddPlaceForm initialLocation={parseAddPlaceParams(params)} />
+  return (
+    <AddPlaceForm
+      key={`${params.lat},${params.lon}`}
+      initialLocation={parseAddPlaceParams(params)}
+    />
+  )
 }

@@ -12,9 +12,7 @@ export default function BrowseAreaRoute(): ReactNode {
   const area = data.areas.find(({ id }) => id === areaId)
   return (
     <BrowseScreen title={area?.name} data={data}>
-      {state && area && (
-        <AreaDetail state={state} area={area} unavailableSources={data.unavailableSources} />
-      )}
+      {state && area && <AreaDetail state={state} area={area} {...data} />}
     </BrowseScreen>
   )
 }
