@@ -4,11 +4,11 @@ import { useTimeContext } from '@/lib/contexts/ClockContext'
 import { isFireDataStale } from '@/lib/fires/fire-list'
 import { FreshnessPill } from '../FreshnessPill'
 
-/** When the phone last received the fire data on screen. */
-export function FireFreshnessPill({ fetchedAt }: { fetchedAt: string | null }): ReactNode {
+/** `checkedAt` is when the fire data on screen was last known to be current. */
+export function FireFreshnessPill({ checkedAt }: { checkedAt: string | null }): ReactNode {
   const { now } = useTimeContext()
-  if (fetchedAt === null) return null
-  const age = formatAge(fetchedAt, now)
-  const isStale = isFireDataStale(fetchedAt, now)
+  if (checkedAt === null) return null
+  const age = formatAge(checkedAt, now)
+  const isStale = isFireDataStale(checkedAt, now)
   return <FreshnessPill label={isStale ? age : `Checked ${age}`} isStale={isStale} />
 }

@@ -27,7 +27,7 @@ export function FiresScreen({ place, radiusKm }: { place: Place; radiusKm: Radiu
       states={[state]}
       actions={
         <>
-          <FireFreshnessPill fetchedAt={state.fetchedAt} />
+          <FireFreshnessPill checkedAt={state.data?.checkedAt ?? null} />
           <View style={styles.headerInset} />
         </>
       }

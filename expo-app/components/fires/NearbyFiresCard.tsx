@@ -26,7 +26,7 @@ export function NearbyFiresCard({ place }: { place: Place }): ReactNode {
   return (
     <Card>
       <CardHeader icon="flame" title="Nearby fires">
-        <FireFreshnessPill fetchedAt={state.fetchedAt} />
+        <FireFreshnessPill checkedAt={state.data?.checkedAt ?? null} />
       </CardHeader>
       {state.isOutsideCoverage ? (
         <StatusMessage {...OUTSIDE_COVERAGE_STATUS} />

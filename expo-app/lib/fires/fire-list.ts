@@ -18,7 +18,7 @@ import type { FireGroup } from './fire-groups'
 /** A shared cache may hold a response this long, so closer responses have no known order. */
 const SHARED_CACHE_MAX_AGE_MS = 15_000
 
-/** Fire data that has missed this much of its refreshing is displayed with its date. */
+/** Fire data older than this is labelled stale and displayed with its date. */
 const FIRE_DATA_STALE_AFTER_MS = 3 * MINUTE_MS
 
 const COUNTED_KINDS = ['warning', 'incident', 'smokeNotice', 'plannedBurn'] as const
@@ -37,6 +37,8 @@ export interface FireList {
   summary: FireSummary
   /** Unfinished reports by toggle. Null replaces a 0 that the sources cannot confirm. */
   groupCounts: Record<FireGroup, number | null>
+  /** When the list was fetched, or the start of an earlier outage. Null if a source never responded. */
+  checkedAt: string | null
   /** True if `summary` counts reports that `fires` lacks. */
   hasUnlistedReports: boolean
   /** By the id of each unavailable source: when its events were last known to be current. */
@@ -84,6 +86,14 @@ function countGroups({ counts, sources }: FireConditions): FireList['groupCounts
   }
 }
 
+function getCheckedAt({ conditions, list }: FireListInput, sources: SourceHealth[]): string | null {
+  const outageStarts = sources
+    .filter((source) => source.kind === 'fires' && !source.isAvailable)
+    .map((source) => source.currentAsOf)
+  if (outageStarts.includes(null)) return null
+  return findEarliest([(list ?? conditions)?.fetchedAt ?? null, ...outageStarts])
+}
+
 /**
  * Combines the two responses. The summary counts the listed events and is never dated later than
  * the list, unless `conditions` has reports that the list lacks: then it counts those.
@@ -108,6 +118,7 @@ export function buildFireList(input: FireListInput, time: TimeContext): FireList
   return {
     fires,
     hasUnlistedReports,
+    checkedAt: getCheckedAt(input, sources),
     // The tolerance is infinite because `alignSource` has already aged the sources.
     summary: summarizeFires(fireConditions, time, Infinity),
     groupCounts: countGroups(fireConditions),

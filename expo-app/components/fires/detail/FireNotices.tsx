@@ -1,0 +1,49 @@
+import { describeOutage, formatLocalTime, type TimeContext } from '@southerly/core'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { COLORS } from '@/constants/theme'
+import { WORDING } from '@/constants/wording'
+import type { FireReport } from '@/lib/fires/fire-report'
+import { describeHeldEvent } from '@/lib/fires/fire-text'
+import { Card } from '../../Card'
+import { Row } from '../../RowGroup'
+
+interface Notice {
+  label: string
+  detail: string
+}
+
+function listNotices({ fire, unavailableSource }: FireReport, time: TimeContext): Notice[] {
+  if (fire.retiredAt !== null) {
+    const removedAt = formatLocalTime(fire.missingSince ?? fire.retiredAt, time)
+    const detail = `It left the ${fire.agency} feed at ${removedAt}. This is its last report.`
+    return [{ label: WORDING.noLongerListed, detail }]
+  }
+  const subject = unavailableSource?.kind === 'burns' ? 'planned burn' : 'fire'
+  const labels = [
+    unavailableSource && describeOutage([unavailableSource], subject, time),
+    fire.missingSince && describeHeldEvent(fire.missingSince, time),
+  ]
+  return labels
+    .filter((label) => label !== null)
+    .map((label) => ({ label, detail: 'This is the last known report. It may have changed.' }))
+}
+
+/** Says why the report may not be current. Renders nothing for a current report. */
+export function FireNotices({
+  report,
+  time,
+}: {
+  report: FireReport
+  time: TimeContext
+}): ReactNode {
+  return listNotices(report, time).map((notice) => (
+    <Card key={notice.label} accessible style={styles.notice}>
+      <Row icon="alert-circle" {...notice} />
+    </Card>
+  ))
+}
+
+const styles = StyleSheet.create({
+  notice: { backgroundColor: COLORS.raised, borderWidth: 1, borderColor: COLORS.outline },
+})
