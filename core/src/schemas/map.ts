@@ -82,6 +82,3 @@ export const mapForecastSchema = z.object({
   hours: z.array(z.object({ validAt: instantSchema, imagePath: z.string().startsWith('/map/') })),
 })
 export type MapForecast = z.infer<typeof mapForecastSchema>
-
-/** A forecast image is transparent below this concentration, in µg/m³. */
-export const MIN_SHADED_PM25 = 10

@@ -24,7 +24,7 @@ function createTownLabel({ name, lat, lon }: (typeof baseMap.towns)[number]): Le
   Object.assign(label.style, {
     width: 'max-content',
     transform: 'translate(-50%, -50%)',
-    font: '500 11px system-ui, sans-serif',
+    font: '500 11px -apple-system, Roboto, sans-serif',
     color: COLORS.muted,
     textShadow: `0 0 3px ${COLORS.background}, 0 0 3px ${COLORS.background}`,
   })

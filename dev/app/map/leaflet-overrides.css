@@ -7,3 +7,8 @@
 .leaflet-interactive:focus:not(:focus-visible) {
   outline: none;
 }
+
+/* A sheet focuses its title for screen readers only. */
+[role='dialog'] [role='heading']:focus {
+  outline: none;
+}

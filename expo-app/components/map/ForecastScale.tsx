@@ -4,16 +4,21 @@ import { StyleSheet, View } from 'react-native'
 import { COLORS, CORNER_RADII, SPACING } from '@/constants/theme'
 import { AppText } from '../AppText'
 
-/** A one-line key to the category colours. */
+/** The key to the forecast layer, which is clear where the category is good. */
 export function ForecastScale(): ReactNode {
   return (
     <View accessible style={styles.scale}>
       {CATEGORIES.map((category) => (
         <View key={category} style={styles.entry}>
-          <View style={[styles.swatch, { backgroundColor: CATEGORY_COLORS[category] }]} />
-          <AppText variant="footnote" color={COLORS.text}>
-            {CATEGORY_LABELS[category]}
-          </AppText>
+          <View
+            style={[
+              styles.swatch,
+              category === 'good'
+                ? styles.clearSwatch
+                : { backgroundColor: CATEGORY_COLORS[category] },
+            ]}
+          />
+          <AppText variant="footnote">{CATEGORY_LABELS[category]}</AppText>
         </View>
       ))}
     </View>
@@ -28,5 +33,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  clearSwatch: { borderWidth: 1, borderColor: COLORS.muted },
   swatch: { width: 9, height: 9, borderRadius: CORNER_RADII.pill },
 })

@@ -35,7 +35,7 @@ export function MapButtons({
 
   return (
     <>
-      <View style={[styles.column, styles.leftColumn]}>
+      <View style={[styles.group, styles.leftGroup]}>
         <RoundButton
           ref={listButtonRef}
           icon="list"
@@ -51,7 +51,7 @@ export function MapButtons({
           }
         />
       </View>
-      <View style={[styles.column, styles.rightColumn]}>
+      <View style={[styles.group, styles.rightGroup]}>
         <RoundButton
           icon="locate"
           accessibilityLabel="Show my location"
@@ -71,9 +71,15 @@ export function MapButtons({
 
 const styles = StyleSheet.create({
   // The bottom offset keeps the map provider's logo and credit visible.
-  column: { position: 'absolute', bottom: 36, gap: SPACING.sm, pointerEvents: 'box-none' },
-  leftColumn: { left: SPACING.md },
-  rightColumn: { right: SPACING.md },
+  group: {
+    position: 'absolute',
+    bottom: 36,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  leftGroup: { left: SPACING.md },
+  rightGroup: { right: SPACING.md },
   button: {
     borderWidth: 1,
     borderColor: COLORS.separator,

@@ -80,9 +80,6 @@ export function MapHeader({
         {coveringData?.sources.length === 0 && (
           <MapNotice isAlert icon="globe-outline" text={WORDING.outsideCoverage} />
         )}
-        {layers.includes('hotspots') && (
-          <MapNotice icon="radio-outline" text={WORDING.hotspotNote} />
-        )}
       </View>
     </>
   )

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { COLORS, CORNER_RADII, SPACING } from '@/constants/theme'
-import type { IconName } from '../Icon'
-import { IconText } from '../IconText'
+import { AppText } from '../AppText'
+import { Icon, type IconName } from '../Icon'
+
+/** Larger text would hide the map that it describes. */
+const MAX_FONT_SCALE = 1.4
 
 interface MapNoticeProps {
   icon: IconName
@@ -13,15 +16,22 @@ interface MapNoticeProps {
 
 /** A line of text that floats over a map and lets touches through. */
 export function MapNotice({ icon, text, isAlert = false }: MapNoticeProps): ReactNode {
+  const color = isAlert ? COLORS.onLight : COLORS.text
   return (
     <View
       accessible
       role={isAlert ? 'alert' : undefined}
       style={[styles.notice, isAlert && styles.alert]}
     >
-      <IconText icon={icon} color={isAlert ? COLORS.onLight : COLORS.text}>
+      <Icon name={icon} size={16} color={color} />
+      <AppText
+        variant="detail"
+        color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {text}
-      </IconText>
+      </AppText>
     </View>
   )
 }
@@ -29,11 +39,15 @@ export function MapNotice({ icon, text, isAlert = false }: MapNoticeProps): Reac
 const styles = StyleSheet.create({
   notice: {
     maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: CORNER_RADII.tile,
     backgroundColor: COLORS.background,
     pointerEvents: 'none',
   },
+  text: { flexShrink: 1 },
   alert: { backgroundColor: COLORS.text },
 })

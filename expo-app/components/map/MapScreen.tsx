@@ -11,6 +11,7 @@ import { useMapView } from '@/lib/map/hooks/useMapView'
 import { getFeatureLayer } from '@/lib/map/layers'
 import { FeatureList } from './FeatureList'
 import { ForecastPanel } from './ForecastPanel'
+import { HotspotNote } from './HotspotNote'
 import { MapCanvas } from './MapCanvas'
 import { MapHeader } from './MapHeader'
 import { SelectionSheet } from './sheets/SelectionSheet'
@@ -62,6 +63,7 @@ export function MapScreen(): ReactNode {
           {header}
         </FeatureList>
       )}
+      {view.layers.includes('hotspots') && <HotspotNote />}
       {isForecastShown && <ForecastPanel forecast={forecast} time={time} onChange={updateView} />}
       {navigation.selection && (
         <SelectionSheet

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   },
   selected: { borderWidth: 3, borderColor: COLORS.accent },
   text: { flexShrink: 1, paddingHorizontal: 2, fontWeight: '700' },
-  stem: { width: 2, height: SPACING.lg, marginTop: -2 },
+  stem: { width: 2, height: 20, marginTop: -2 },
   badge: {
     position: 'absolute',
     top: 0,

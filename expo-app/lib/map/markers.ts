@@ -13,14 +13,16 @@ import type { MapMarker } from './surface'
 const Z_INDEXES = {
   hotspot: 10,
   finished: 11,
-  plannedBurn: 12,
-  monitor: 13,
-  smokeNotice: 14,
-  incident: 15,
-  place: 16,
+  place: 12,
+  plannedBurn: 13,
+  monitor: 14,
+  smokeNotice: 15,
+  incident: 16,
   warning: 17,
   pin: 30,
 }
+
+const COMPACT_SCALE = 0.8
 
 /** Markers overlap within this fraction of the viewport's width, about 24 points. */
 const OVERLAP_FRACTION = 1 / 16
@@ -107,6 +109,12 @@ export function createPinMarker({ lat, lon }: Coordinates): MapMarker {
     zIndex: Z_INDEXES.pin,
     appearance: { ...PLACE_APPEARANCE, size: 28, icon: 'location' },
   }
+}
+
+/** For a wide view, in which full-size markers would cover one another. */
+export function shrinkMarker(marker: MapMarker): MapMarker {
+  const size = Math.round(marker.appearance.size * COMPACT_SCALE)
+  return { ...marker, appearance: { ...marker.appearance, size } }
 }
 
 export function highlightMarker(marker: MapMarker): MapMarker {

@@ -2,7 +2,6 @@ import { constants as zlibConstants } from 'node:zlib'
 import {
   CATEGORIES,
   CATEGORY_COLORS,
-  MIN_SHADED_PM25,
   getCategory,
   projectLat,
   unprojectLat,
@@ -14,17 +13,19 @@ import { findCellIndex, readCell, type ForecastGrid, type GridAxis } from '../fo
 
 /** The approximate width of a pixel. A cell is always a whole number of pixels wide. */
 const PIXEL_DEGREES = 0.05
+/** Rows cannot align with cells in Mercator. This height puts a cell's edge within 1.2 km of its latitude. */
+const IMAGE_HEIGHT = 2048
 const BYTES_PER_PIXEL = 4
 /** The PNG filter that turns a repeated row into zeros. */
 const UP_FILTER_TYPE = 2
 
 /** The opacity is part of the image, because Android ignores that of an overlay. */
 const CATEGORY_ALPHAS: Record<Category, string> = {
-  good: '38',
-  fair: '70',
-  poor: '8c',
-  veryPoor: 'a0',
-  extremelyPoor: 'b4',
+  good: '00',
+  fair: '48',
+  poor: '5c',
+  veryPoor: '68',
+  extremelyPoor: '80',
 }
 
 function createPixel(rgbaHex: string): Buffer {
@@ -34,13 +35,11 @@ function createPixel(rgbaHex: string): Buffer {
 const CATEGORY_PIXELS = CATEGORIES.map((category) =>
   createPixel(CATEGORY_COLORS[category] + CATEGORY_ALPHAS[category]),
 )
-const CLEAR_PIXEL = createPixel(`${CATEGORY_COLORS.good}00`)
 /** Grey, so that a cell without a value does not look like clean air. */
 const MISSING_PIXEL = createPixel('#b0a39670')
 
 function getPixel(pm25: number | null): Buffer {
   if (pm25 === null) return MISSING_PIXEL
-  if (pm25 < MIN_SHADED_PM25) return CLEAR_PIXEL
   return CATEGORY_PIXELS[CATEGORIES.indexOf(getCategory(pm25))]
 }
 
@@ -57,18 +56,17 @@ export function getImageBounds({ latAxis, lonAxis }: ForecastGrid): Bounds {
 
 /** Renders one hour of `grid` as a PNG in Web Mercator. A pixel shows the cell that its centre lies in. */
 export function renderForecastImage(grid: ForecastGrid, cells: Int32Array): Buffer {
-  const [west, south, east, north] = getImageBounds(grid)
+  const [, south, , north] = getImageBounds(grid)
   const [top, bottom] = [projectLat(north), projectLat(south)]
   const cellWidth = Math.max(1, Math.round(grid.lonAxis.step / PIXEL_DEGREES))
   const width = cellWidth * grid.lonAxis.count
-  const height = Math.ceil((width * (bottom - top) * 360) / (east - west))
 
-  const image = new PNG({ width, height })
+  const image = new PNG({ width, height: IMAGE_HEIGHT })
   const cellByteCount = cellWidth * BYTES_PER_PIXEL
   const rowBytes = Buffer.alloc(width * BYTES_PER_PIXEL)
   let paintedRowStart: number | null = null
-  for (let y = 0; y < height; y++) {
-    const lat = unprojectLat(top + ((y + 0.5) / height) * (bottom - top))
+  for (let y = 0; y < IMAGE_HEIGHT; y++) {
+    const lat = unprojectLat(top + ((y + 0.5) / IMAGE_HEIGHT) * (bottom - top))
     const rowStart = findCellIndex(grid, { lat, lon: grid.lonAxis.start })
     if (rowStart !== null && rowStart !== paintedRowStart) {
       for (let column = 0; column < grid.lonAxis.count; column++) {

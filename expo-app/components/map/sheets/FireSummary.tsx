@@ -6,6 +6,7 @@ import { COLORS, SPACING } from '@/constants/theme'
 import { WORDING } from '@/constants/wording'
 import { createFireDetailResource } from '@/lib/api/resources'
 import { useTimeContext } from '@/lib/contexts/ClockContext'
+import { describeLastKnown } from '@/lib/fires/fire-text'
 import { useResource } from '@/lib/hooks/useResource'
 import { AppText } from '../../AppText'
 import { Button } from '../../Button'
@@ -13,11 +14,12 @@ import { FireBadge } from '../../fires/FireBadge'
 import { IconText } from '../../IconText'
 
 export function FireSummary({ fire, placeId }: { fire: MapFire; placeId?: string }): ReactNode {
-  const { now } = useTimeContext()
   // This also caches the agency's text, so Fire Detail opens at once.
   const { data: detail } = useResource(createFireDetailResource(fire.id))
+  const time = useTimeContext(detail?.timeZone)
   const isRetired = Boolean(detail?.retiredAt)
-  const facts = [fire.status, fire.agency, `updated ${formatAge(fire.updatedAt, now)}`]
+  const note = isRetired ? WORDING.noLongerListed : describeLastKnown(fire.missingSince, null, time)
+  const facts = [fire.status, fire.agency, `updated ${formatAge(fire.updatedAt, time.now)}`]
   return (
     <>
       <View style={styles.headline}>
@@ -35,12 +37,7 @@ export function FireSummary({ fire, placeId }: { fire: MapFire; placeId?: string
       <AppText variant="detail" color={COLORS.muted}>
         {facts.filter(Boolean).join(' · ')}
       </AppText>
-      {isRetired && <IconText icon="time-outline">{WORDING.noLongerListed}</IconText>}
-      {!isRetired && fire.missingSince !== null && (
-        <IconText icon="time-outline">
-          {`Missing from the agency’s feed since ${formatAge(fire.missingSince, now)}`}
-        </IconText>
-      )}
+      {note !== null && <IconText icon="time-outline">{note}</IconText>}
       <Button
         label="View details"
         onPress={() =>

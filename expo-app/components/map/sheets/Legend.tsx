@@ -1,4 +1,4 @@
-import { FIRE_KIND_LABELS, MIN_SHADED_PM25, PM25_UNIT, WARNING_LEVEL_LABELS } from '@southerly/core'
+import { FIRE_KIND_LABELS, PM25_UNIT, WARNING_LEVEL_LABELS } from '@southerly/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { COLORS } from '@/constants/theme'
@@ -68,7 +68,7 @@ export function Legend(): ReactNode {
       <Separator />
       <ForecastScale />
       <AppText variant="detail" color={COLORS.muted}>
-        {`The forecast layer is unshaded below ${MIN_SHADED_PM25} ${PM25_UNIT}, and grey where the model has no value. It covers Australia only. ${WORDING.forecastNote}`}
+        {`The forecast layer covers Australia only. It is clear where the forecast is Good, and grey where the model has no value. ${WORDING.forecastNote}`}
       </AppText>
     </>
   )

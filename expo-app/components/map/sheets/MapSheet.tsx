@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.outline,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  header: { flexDirection: 'row', marginRight: -SPACING.sm, marginBottom: -SPACING.sm },
+  header: { flexDirection: 'row', marginRight: -SPACING.sm, marginBottom: -SPACING.xs },
   title: { flex: 1, justifyContent: 'center', paddingVertical: SPACING.sm },
 })

@@ -5,6 +5,7 @@ import { COLORS, SPACING } from '@/constants/theme'
 import { useTimeContext } from '@/lib/contexts/ClockContext'
 import { openAddPlace } from '@/lib/places/add-place-route'
 import { CategoryChip } from '../../air/CategoryChip'
+import { ReadingChart } from '../../air/ReadingChart'
 import { ReadingRing } from '../../air/ReadingRing'
 import { AppText } from '../../AppText'
 import { Button } from '../../Button'
@@ -29,6 +30,7 @@ export function MonitorSummary({ monitor }: { monitor: MapMonitor }): ReactNode 
           )}
         </View>
       </View>
+      <ReadingChart monitor={monitor} timeZone={monitor.timeZone} />
       <Button
         label="Save as a place"
         icon="bookmark-outline"

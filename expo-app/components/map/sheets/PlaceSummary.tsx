@@ -8,6 +8,7 @@ import { Button } from '../../Button'
 import { Separator } from '../../Card'
 import { FireOverview } from '../../fires/FireOverview'
 import { IconText } from '../../IconText'
+import { RefreshFailureNote } from '../../RefreshFailureNote'
 import { OUTSIDE_COVERAGE_STATUS, ResourceView } from '../../ResourceView'
 import { StatusMessage } from '../../StatusMessage'
 
@@ -34,6 +35,7 @@ export function PlaceSummary({ place }: { place: Place }): ReactNode {
       <ResourceView state={state} subject="Air and fire data">
         {(conditions) => <ConditionsOverview conditions={conditions} />}
       </ResourceView>
+      <RefreshFailureNote state={state} />
       <Button
         label="View place"
         onPress={() => router.push({ pathname: '/place/[id]', params: { id: place.id } })}

@@ -25,6 +25,7 @@ import { AppText } from '../../AppText'
 import { Button } from '../../Button'
 import { Separator } from '../../Card'
 import { FireOverview } from '../../fires/FireOverview'
+import { RefreshFailureNote } from '../../RefreshFailureNote'
 import { OUTSIDE_COVERAGE_STATUS, ResourceView } from '../../ResourceView'
 import { StatusMessage } from '../../StatusMessage'
 
@@ -84,6 +85,7 @@ export function PointSummary({ point, validAt }: { point: Coordinates; validAt: 
           )
         }
       </ResourceView>
+      <RefreshFailureNote state={state} />
       <Button
         label="Save as a place"
         icon="bookmark-outline"

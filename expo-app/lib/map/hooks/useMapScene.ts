@@ -9,13 +9,14 @@ import {
   createPlaceMarker,
   getMarkerId,
   highlightMarker,
+  shrinkMarker,
 } from '../markers'
 import type { MapFocus, MapSelection } from '../selection'
 import { createFirePolygons, createRadiusCircle } from '../shapes'
 import type { MapSurfaceProps } from '../surface'
 
-/** In a wider view the names of places would cover the data. */
-const MIN_PLACE_NAME_ZOOM = 6
+/** Up to this zoom, markers are smaller and places have no names. */
+const MAX_WIDE_VIEW_ZOOM = 5
 
 function getHighlightedMarkerId(
   selection: MapSelection | null,
@@ -34,7 +35,7 @@ export function useMapScene(
 ): Pick<MapSurfaceProps, 'markers' | 'polygons' | 'circle'> {
   const { now } = useTimeContext()
   const userData = useUserData()
-  const hasPlaceNames = snapToArea(viewport).zoom >= MIN_PLACE_NAME_ZOOM
+  const isWideView = snapToArea(viewport).zoom <= MAX_WIDE_VIEW_ZOOM
   const highlightedMarkerId = getHighlightedMarkerId(selection, focus)
   const pin = selection?.type === 'point' ? selection.point : focus.position
   const circlePlaceId = selection?.type === 'place' ? selection.id : focus.placeId
@@ -43,10 +44,12 @@ export function useMapScene(
     () =>
       [
         ...features.map((feature) => createFeatureMarker(feature, now)),
-        ...userData.places.map((place) => createPlaceMarker(place, hasPlaceNames)),
+        ...userData.places.map((place) => createPlaceMarker(place, !isWideView)),
         ...(pin ? [createPinMarker(pin)] : []),
-      ].map((marker) => (marker.id === highlightedMarkerId ? highlightMarker(marker) : marker)),
-    [features, now, userData.places, hasPlaceNames, pin, highlightedMarkerId],
+      ]
+        .map((marker) => (isWideView ? shrinkMarker(marker) : marker))
+        .map((marker) => (marker.id === highlightedMarkerId ? highlightMarker(marker) : marker)),
+    [features, now, userData.places, isWideView, pin, highlightedMarkerId],
   )
   const polygons = useMemo(() => features.flatMap(createFirePolygons), [features])
   const circle = useMemo(() => {
