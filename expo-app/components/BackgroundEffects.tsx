@@ -1,5 +1,6 @@
 import { usePushHandling } from '@/lib/alerts/usePushHandling'
 import { useLocationTracking } from '@/lib/hooks/useCurrentLocation'
+import { useOfflinePrefetch } from '@/lib/offline/useOfflinePrefetch'
 import { useSyncEngine } from '@/lib/sync/useSync'
 
 /** Runs the work that continues on every screen. It is a leaf, so its updates re-render nothing else. */
@@ -7,5 +8,6 @@ export function BackgroundEffects(): null {
   useLocationTracking()
   useSyncEngine()
   usePushHandling()
+  useOfflinePrefetch()
   return null
 }
