@@ -5,6 +5,7 @@ import { useSaveUserData, useUserData } from '@/lib/hooks/useUserData'
 import type { NamedLocation } from '@/lib/places/describe-location'
 import { addPlaceWithWatch } from '@/lib/places/place-form'
 import { listSavedPlaces } from '@/lib/storage/user-data'
+import { WatchFields } from '../alerts/WatchFields'
 import { Row, RowGroup } from '../RowGroup'
 import { PinStep } from './PinStep'
 import { PlaceForm } from './PlaceForm'
@@ -43,7 +44,7 @@ export function AddPlaceForm({
         saveUserData((userData, now) => addPlaceWithWatch(userData, placeId, values, now))
       }
     >
-      {() => null}
+      {(watchControls) => <WatchFields {...watchControls} />}
     </PlaceForm>
   )
 }

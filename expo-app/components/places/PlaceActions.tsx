@@ -1,6 +1,7 @@
 import type { Place } from '@southerly/core'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
+import { WatchLinkRow } from '../alerts/WatchLinkRow'
 import { LinkRow, RowGroup } from '../RowGroup'
 import { DeletePlaceDialog } from './DeletePlaceDialog'
 
@@ -10,8 +11,9 @@ export function PlaceActions({ place }: { place: Place }): ReactNode {
   return (
     <>
       <RowGroup>
+        <WatchLinkRow place={place} />
         <LinkRow
-          icon="trash-outline"
+          icon={place.isCurrentLocation ? 'close-circle-outline' : 'trash-outline'}
           label={place.isCurrentLocation ? 'Turn off current location' : 'Delete place'}
           trailingIcon={null}
           onPress={() => setIsConfirming(true)}

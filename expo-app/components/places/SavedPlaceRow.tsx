@@ -4,12 +4,16 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native'
 import Sortable from 'react-native-sortables'
 import { COLORS, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme'
+import { WATCH_STATUS_LABELS } from '@/lib/alerts/coverage'
+import { useDelivery } from '@/lib/alerts/useDelivery'
 import { formatCoordinates } from '@/lib/places/describe-location'
 import { useLocationLabel } from '@/lib/places/useLocationLabel'
+import { useWatchStatus } from '@/lib/sync/useSync'
 import { AppText } from '../AppText'
 import { Card } from '../Card'
 import { Icon } from '../Icon'
 import { IconButton } from '../IconButton'
+import { IconText } from '../IconText'
 import { Touchable } from '../Touchable'
 
 interface SavedPlaceRowProps {
@@ -21,6 +25,15 @@ interface SavedPlaceRowProps {
   onDelete(place: Place): void
 }
 
+/** Returns null if the watch is off. */
+function useWatchLabel(placeId: string): string | null {
+  const { type } = useWatchStatus(placeId)
+  const { isBlocked } = useDelivery()
+  if (type === 'off') return null
+  if (type !== 'active') return WATCH_STATUS_LABELS[type]
+  return isBlocked ? 'Alerts in the app only' : 'Alerts on'
+}
+
 export function SavedPlaceRow({
   place,
   index,
@@ -30,6 +43,7 @@ export function SavedPlaceRow({
   onDelete,
 }: SavedPlaceRowProps): ReactNode {
   const location = useLocationLabel(place) ?? formatCoordinates(place)
+  const watchLabel = useWatchLabel(place.id)
   const moves = [
     { direction: 'up', targetIndex: index - 1, isPossible: index > 0 },
     { direction: 'down', targetIndex: index + 1, isPossible: index < placeCount - 1 },
@@ -47,7 +61,7 @@ export function SavedPlaceRow({
         <Icon name="reorder-two" size={22} color={COLORS.muted} />
       </Sortable.Handle>
       <Touchable
-        accessibilityLabel={`Edit ${place.name}, ${location}`}
+        accessibilityLabel={[`Edit ${place.name}`, location, watchLabel].filter(Boolean).join(', ')}
         accessibilityActions={possibleMoves.map(({ direction }) => ({
           name: direction,
           label: `Move ${direction}`,
@@ -61,6 +75,7 @@ export function SavedPlaceRow({
           <AppText variant="detail" color={COLORS.muted}>
             {location}
           </AppText>
+          {watchLabel !== null && <IconText icon="notifications-outline">{watchLabel}</IconText>}
         </View>
         {!isReordering && <Icon name="create-outline" size={24} color={COLORS.accent} />}
       </Touchable>
