@@ -1,4 +1,4 @@
-import type { ActiveMonitor, Reading } from '@southerly/core'
+import { getFreshness, type ActiveMonitor, type Reading } from '@southerly/core'
 import { useMemo, type ReactNode } from 'react'
 import { createReadingsResource } from '@/lib/api/resources'
 import { computeValueTicks } from '@/lib/charts/axes'
@@ -22,7 +22,7 @@ interface ReadingChartProps {
   /** Defaults to the phone's. */
   timeZone?: string
   threshold?: number
-  /** Greys the line of a monitor that is too far away to represent the place. */
+  /** Greys the line of a monitor that is too far away to represent the place. A stale one is always grey. */
   isMuted?: boolean
 }
 
@@ -42,10 +42,11 @@ function LoadedChart({
   if (hours.every(({ pm25 }) => pm25 === null)) {
     return <StatusMessage icon="pulse" title="No readings in the last 24 hours" />
   }
+  const isStale = getFreshness(monitor.latest.observedAt, time.now) !== 'fresh'
   return (
     <HourlyChart
       title={`Hourly PM2.5 at ${monitor.name}, last 24 hours`}
-      variant={isMuted ? 'mutedLine' : 'line'}
+      variant={isMuted || isStale ? 'mutedLine' : 'line'}
       hours={hours}
       valueTicks={computeValueTicks(hours, threshold)}
       threshold={threshold}

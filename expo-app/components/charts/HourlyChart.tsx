@@ -94,20 +94,22 @@ export function HourlyChart({
         >
           <GestureDetector gesture={gesture} touchAction="pan-y">
             <View collapsable={false} style={{ height }}>
-              <Plot
-                hours={hours}
-                scale={scale}
-                height={height}
-                valueTicks={valueTicks}
-                threshold={threshold}
-                selectedIndex={selectedIndex}
-              >
-                {variant === 'bars' ? (
-                  <BarSeries hours={hours} scale={scale} />
-                ) : (
-                  <LineSeries hours={hours} scale={scale} isMuted={variant === 'mutedLine'} />
-                )}
-              </Plot>
+              {width > 0 && (
+                <Plot
+                  hours={hours}
+                  scale={scale}
+                  height={height}
+                  valueTicks={valueTicks}
+                  threshold={threshold}
+                  selectedIndex={selectedIndex}
+                >
+                  {variant === 'bars' ? (
+                    <BarSeries hours={hours} scale={scale} />
+                  ) : (
+                    <LineSeries hours={hours} scale={scale} isMuted={variant === 'mutedLine'} />
+                  )}
+                </Plot>
+              )}
             </View>
           </GestureDetector>
           <TimeAxis

@@ -57,7 +57,7 @@ function Segment({
       <Polygon points={area} fill={paint} fillOpacity={0.16} />
       <Polyline points={line} fill="none" stroke={paint} strokeWidth={2} strokeLinejoin="round" />
       {points.map(({ x, y, color }, index) => (
-        <Circle key={x} cx={x} cy={y} r={index === lastIndex ? 3.5 : 2} fill={color} />
+        <Circle key={index} cx={x} cy={y} r={index === lastIndex ? 3.5 : 2} fill={color} />
       ))}
     </G>
   )

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { SPACING } from '@/constants/theme'
+import { COLORS, SPACING } from '@/constants/theme'
 import { computeTimeTicks } from '@/lib/charts/axes'
 import { AxisLabel } from './AxisLabel'
 
@@ -49,6 +49,7 @@ export const TimeAxis = memo(function TimeAxis({
             { width: tickWidth, left: startX + offsetHours * hourWidth - tickWidth / 2 },
           ]}
         >
+          <View style={styles.mark} />
           <AxisLabel>{clock}</AxisLabel>
           {weekday !== null && <AxisLabel style={styles.weekday}>{weekday}</AxisLabel>}
         </View>
@@ -60,5 +61,6 @@ export const TimeAxis = memo(function TimeAxis({
 const styles = StyleSheet.create({
   sizingTick: { alignItems: 'flex-start', opacity: 0 },
   tick: { position: 'absolute', alignItems: 'center' },
+  mark: { width: 1, height: 4, marginTop: -6, marginBottom: 2, backgroundColor: COLORS.outline },
   weekday: { fontWeight: '700' },
 })

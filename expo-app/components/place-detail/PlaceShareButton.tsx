@@ -1,0 +1,33 @@
+import { DAY_MS, buildPlaceShareText, type Conditions, type Place } from '@southerly/core'
+import type { ReactNode } from 'react'
+import { SOURCES_RESOURCE } from '@/lib/api/resources'
+import { useResource, type ResourceState } from '@/lib/hooks/useResource'
+import { ShareButton } from '../ShareButton'
+
+/** Only the attributions are read, and they rarely change. */
+const CREDITS_RESOURCE = { ...SOURCES_RESOURCE, refreshIntervalMs: DAY_MS }
+
+interface PlaceShareButtonProps {
+  place: Place
+  state: ResourceState<Conditions>
+}
+
+/** Renders nothing until there are conditions to share. */
+export function PlaceShareButton({ place, state }: PlaceShareButtonProps): ReactNode {
+  const sources = useResource(CREDITS_RESOURCE).data ?? []
+  const { data: conditions, fetchedAt } = state
+  if (!conditions?.isCovered || fetchedAt === null) return null
+  return (
+    <ShareButton
+      getText={() =>
+        buildPlaceShareText({
+          placeName: place.name,
+          conditions,
+          fetchedAt,
+          sources,
+          now: new Date(),
+        })
+      }
+    />
+  )
+}
