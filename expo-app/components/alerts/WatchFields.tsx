@@ -48,7 +48,7 @@ export function WatchFields({ point, value, onChange, statusLabel }: WatchFields
           value={value.enabled}
           onValueChange={setEnabled}
         />
-        {conditions?.isCovered === false && (
+        {value.enabled && conditions?.isCovered === false && (
           <Row
             icon={OUTSIDE_COVERAGE_STATUS.icon}
             label={WORDING.outsideCoverage}

@@ -11,7 +11,7 @@ import { useUserData } from '../hooks/useUserData'
 import { useSyncState } from '../sync/useSync'
 import { listUnreadAlerts, markAlertsRead } from './alert-state'
 
-export const ALERTS_RESOURCE: Resource<AlertLog[]> = {
+const ALERTS_RESOURCE: Resource<AlertLog[]> = {
   path: '/alerts',
   schema: alertLogSchema.array(),
   refreshIntervalMs: MINUTE_MS,

@@ -1,5 +1,6 @@
 import { classifyFailure, type RequestFailure } from '../api/client'
 import { listPendingWrites } from './pending-writes'
+import { hasUnansweredWrite } from './sync-state'
 import {
   fetchWatchList,
   prepareSyncState,
@@ -10,6 +11,9 @@ import {
 
 const FIRST_RETRY_DELAY_MS = 2000
 const MAX_RETRY_DELAY_MS = 60_000
+
+/** An unanswered write can reach the server after a newer one, so the result is checked again this much later. */
+const RECHECK_DELAY_MS = 30_000
 
 /** `superseded` means that the user's data changed, so the pass's remaining writes are outdated. */
 type PassResult = 'succeeded' | 'failed' | 'superseded'
@@ -33,9 +37,10 @@ export class SyncEngine {
   private isPassRequested = false
   private isWatchListStale = true
   private isTokenStale = true
+  private isRecheckDue = false
   private isStarted = false
   private retryCount = 0
-  private retryTimer: ReturnType<typeof setTimeout> | undefined
+  private revalidationTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(private readonly context: SyncContext) {}
 
@@ -46,7 +51,7 @@ export class SyncEngine {
     void this.revalidate()
     return () => {
       this.isStarted = false
-      clearTimeout(this.retryTimer)
+      clearTimeout(this.revalidationTimer)
       unsubscribe()
     }
   }
@@ -66,7 +71,7 @@ export class SyncEngine {
   }
 
   private async runRequestedPasses(): Promise<void> {
-    clearTimeout(this.retryTimer)
+    clearTimeout(this.revalidationTimer)
     let result: PassResult
     do {
       this.isPassRequested = false
@@ -75,13 +80,21 @@ export class SyncEngine {
     } while (this.isPassRequested || result === 'superseded')
     this.activeRun = null
 
-    if (result === 'succeeded') this.retryCount = 0
-    else if (this.isStarted) this.scheduleRetry()
+    if (result === 'failed') {
+      this.scheduleRevalidation(computeRetryDelayMs(this.retryCount))
+      this.retryCount += 1
+    } else {
+      if (this.isRecheckDue) this.scheduleRevalidation(RECHECK_DELAY_MS)
+      this.retryCount = 0
+    }
   }
 
-  private scheduleRetry(): void {
-    this.retryTimer = setTimeout(() => void this.revalidate(), computeRetryDelayMs(this.retryCount))
-    this.retryCount += 1
+  private scheduleRevalidation(delayMs: number): void {
+    if (!this.isStarted) return
+    this.revalidationTimer = setTimeout(() => {
+      this.isRecheckDue = false
+      void this.revalidate()
+    }, delayMs)
   }
 
   /** A request without a response ends the pass. Any other failure leaves the later steps to run. */
@@ -90,6 +103,7 @@ export class SyncEngine {
     const userData = context.userData.getState()
     await prepareSyncState(context, userData)
     const { installId, installation } = context.syncState.getState()
+    this.isRecheckDue ||= hasUnansweredWrite(context.syncState.getState())
     const failures: (RequestFailure | null)[] = []
 
     if (installId !== null && this.isWatchListStale) {

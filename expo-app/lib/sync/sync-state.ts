@@ -8,7 +8,7 @@ const serverWatchSchema = z.object({
   /** The server's reason for refusing the last PUT that it answered. */
   refusal: z.string().nullable(),
 })
-export type ServerWatch = z.infer<typeof serverWatchSchema>
+type ServerWatch = z.infer<typeof serverWatchSchema>
 
 const syncStateSchema = z.object({
   /** The installation that this state describes. Null until a watch is first switched on. */
@@ -38,6 +38,12 @@ export const SYNC_STATE_DOCUMENT: DocumentDefinition<SyncState> = {
   version: 1,
   schema: syncStateSchema,
   createInitialValue: () => EMPTY_SYNC_STATE,
+}
+
+export function hasUnansweredWrite({ watches }: SyncState): boolean {
+  return Object.values(watches).some(
+    ({ confirmed, refusal }) => confirmed === null && refusal === null,
+  )
 }
 
 export function updateServerWatch(
