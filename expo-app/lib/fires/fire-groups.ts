@@ -1,4 +1,10 @@
-import { formatCount, getFireLabel, type FireKind, type NearbyFire } from '@southerly/core'
+import {
+  WARNING_LEVEL_LABELS,
+  countFires,
+  formatCount,
+  type FireKind,
+  type NearbyFire,
+} from '@southerly/core'
 
 /** The toggles of the Fires list. */
 export const FIRE_GROUPS = ['warnings', 'incidents', 'burns'] as const
@@ -26,10 +32,11 @@ export function partitionFires(
   }
 }
 
-/** `hiddenFires` must be in descending order of level. Returns null if it is empty. */
+/** Returns null if `hiddenFires` is empty. */
 export function describeHiddenFires(hiddenFires: NearbyFire[]): string | null {
   if (hiddenFires.length === 0) return null
-  const highest = hiddenFires.find((fire) => fire.warningLevel !== 'none' && !fire.isFinished)
-  const levelSuffix = highest ? ` (highest: ${getFireLabel(highest)})` : ''
+  const { highestLevel } = countFires(hiddenFires)
+  const levelSuffix =
+    highestLevel === 'none' ? '' : ` (highest: ${WARNING_LEVEL_LABELS[highestLevel]})`
   return `${formatCount(hiddenFires.length, 'report')} hidden by the filters${levelSuffix}`
 }

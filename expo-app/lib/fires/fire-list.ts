@@ -39,7 +39,7 @@ export interface FireList {
   groupCounts: Record<FireGroup, number | null>
   /** When the list was fetched, or the start of an earlier outage. Null if a source never responded. */
   checkedAt: string | null
-  /** True if `summary` counts reports that `fires` lacks. */
+  /** True if the conditions count reports that `fires` lacks. */
   hasUnlistedReports: boolean
   /** By the id of each unavailable source: when its events were last known to be current. */
   lastKnownAtBySource: Record<string, string | null>
@@ -55,6 +55,10 @@ export function exceedsTotals(totals: FireTotals, baseline: FireTotals): boolean
     getLevelRank(totals.highestLevel) > getLevelRank(baseline.highestLevel) ||
     COUNTED_KINDS.some((kind) => totals.counts[kind] > baseline.counts[kind])
   )
+}
+
+function hasFires({ counts }: FireTotals): boolean {
+  return counts.warning + counts.incident > 0
 }
 
 function isListNewer({ conditions, list }: FireListInput): boolean {
@@ -110,9 +114,11 @@ export function buildFireList(input: FireListInput, time: TimeContext): FireList
   const listTotals = countFires(fires)
   const hasUnlistedReports =
     conditions !== null && exceedsTotals(conditions.data, listTotals) && !isListNewer(input)
-  const totals = hasUnlistedReports
-    ? conditions.data
-    : { ...listTotals, heldSince: findEarliest([listTotals.heldSince, staleFetchedAt]) }
+  // "No fires reported" must not stand above a listed fire, whichever response is newer.
+  const totals =
+    hasUnlistedReports && (hasFires(conditions.data) || !hasFires(listTotals))
+      ? conditions.data
+      : { ...listTotals, heldSince: findEarliest([listTotals.heldSince, staleFetchedAt]) }
   const fireConditions = { ...totals, radiusKm, sources }
 
   return {

@@ -1,5 +1,5 @@
 import { MINUTE_MS, type Conditions } from '@southerly/core'
-import type { QueryClient } from '@tanstack/react-query'
+import { noop, type QueryClient } from '@tanstack/react-query'
 import { classifyFailure, type ApiClient } from '../api/client'
 import { createResourceQuery } from '../api/queries'
 import type { CacheEntry } from '../api/response-cache'
@@ -25,10 +25,9 @@ export function refreshConditions(
   targets: PlaceTarget[],
 ): void {
   for (const { conditionsResource } of targets) {
-    void queryClient.prefetchQuery({
-      ...createResourceQuery(api, conditionsResource),
-      staleTime: CONDITIONS_MAX_AGE_MS,
-    })
+    const query = createResourceQuery(api, conditionsResource)
+    // The query's state keeps the error for the screens.
+    queryClient.query({ ...query, staleTime: CONDITIONS_MAX_AGE_MS }).catch(noop)
   }
 }
 
@@ -55,9 +54,9 @@ async function runTask(
   const hasServerError = state?.error && classifyFailure(state.error) !== 'offline'
   if (hasServerError && now.getTime() - state.errorUpdatedAt < RETRY_DELAY_MS) return
 
-  const { meta, data } = await queryClient.ensureQueryData(query)
+  const { meta, data } = await queryClient.query({ ...query, staleTime: 'static' })
   const isExpired = now.getTime() - Date.parse(meta.fetchedAt) >= task.maxAgeMs
-  if (isExpired || task.isOutdated?.(data)) await queryClient.fetchQuery({ ...query, staleTime: 0 })
+  if (isExpired || task.isOutdated?.(data)) await queryClient.query({ ...query, staleTime: 0 })
 }
 
 /**
