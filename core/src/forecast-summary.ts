@@ -40,23 +40,29 @@ export function findPeak(hours: ForecastHour[]): ForecastPeak | null {
   return peak
 }
 
-function indexValuesByTime(forecast: ForecastSeries | ModelForecast): Map<number, number | null> {
+function listHours(forecast: ForecastSeries | ModelForecast): ForecastHour[] {
   if ('hours' in forecast) {
-    return new Map(forecast.hours.map(({ validAt, pm25 }) => [Date.parse(validAt), pm25]))
+    return forecast.hours.map(({ validAt, pm25 }) => ({ validAt: new Date(validAt), pm25 }))
   }
   const startMs = Date.parse(forecast.startAt)
-  return new Map(forecast.values.map((pm25, index) => [startMs + index * HOUR_MS, pm25]))
+  return forecast.values.map((pm25, index) => ({
+    validAt: new Date(startMs + index * HOUR_MS),
+    pm25,
+  }))
 }
 
 export function summarizeForecast(
   forecast: ForecastSeries | ModelForecast,
   now: Date,
 ): ForecastSummary {
-  const valuesByTime = indexValuesByTime(forecast)
+  // A value stamped within a UTC hour fills that hour and keeps its own time.
+  const hoursByStartMs = new Map(
+    listHours(forecast).map((hour) => [floorToHour(hour.validAt).getTime(), hour]),
+  )
   const startMs = floorToHour(now).getTime()
   const hours = Array.from({ length: FORECAST_HOUR_COUNT }, (_, index) => {
     const validAtMs = startMs + index * HOUR_MS
-    return { validAt: new Date(validAtMs), pm25: valuesByTime.get(validAtMs) ?? null }
+    return hoursByStartMs.get(validAtMs) ?? { validAt: new Date(validAtMs), pm25: null }
   })
   return {
     model: forecast.model,
