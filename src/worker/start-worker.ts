@@ -5,7 +5,7 @@ import { startDeliveryLoop } from '@/lib/alerts/delivery-loop'
 import { warmWatchCache } from '@/lib/alerts/watch-cache'
 import { startWithCleanup } from '@/lib/cleanup-stack'
 import type { ProviderSettings } from '@/lib/config'
-import { connectDatabase, type Database } from '@/lib/db/client'
+import { connectDatabase, listenForReconnect, type Database } from '@/lib/db/client'
 import { POLL_TASK, requestPoll } from '@/lib/db/poll-jobs'
 import { createHttpClient, type HttpClientOptions } from '@/lib/http/client'
 import { pollSource } from '@/lib/ingest/poll-source'
@@ -15,8 +15,6 @@ import { getSource } from '@/lib/sources/catalog'
 import { startHeartbeat } from './heartbeat'
 import { pruneExpiredData, pruneFailedJobs } from './prune'
 import { buildSchedule, PRUNE_TASK } from './schedule'
-
-export { requestPoll }
 
 export interface WorkerOptions {
   databaseUrl: string
@@ -70,6 +68,18 @@ function buildTaskList(sql: Database, options: WorkerOptions, signal: AbortSigna
   }
 }
 
+/** Requests a poll of each source now, and again after each database outage. */
+async function requestPollsOnConnect(sql: Database, sourceIds: string[]): Promise<void> {
+  async function requestPolls(): Promise<void> {
+    for (const sourceId of sourceIds) await requestPoll(sql, sourceId)
+  }
+
+  await listenForReconnect(sql, () => {
+    requestPolls().catch((error: unknown) => logger.error({ err: error }, 'Poll request failed'))
+  })
+  await requestPolls()
+}
+
 /** Starts polling, pruning, delivery and the heartbeat. Any number of workers can share a database. */
 export function startWorker(options: WorkerOptions): Promise<RunningWorker> {
   const { databaseUrl, providers, pushChannel, getNow } = options
@@ -106,7 +116,7 @@ export function startWorker(options: WorkerOptions): Promise<RunningWorker> {
     cleanups.add(() => runner.stop())
     cleanups.add(() => downloadController.abort())
 
-    for (const source of sources) await requestPoll(pollSql, source.id)
+    await requestPollsOnConnect(pollSql, Object.keys(providers))
     return { stopped: runner.promise, stop: () => cleanups.runAll() }
   })
 }

@@ -101,3 +101,11 @@ it('loses no alert or watch and reports no false absence when PostgreSQL restart
   const storedWatches = await sql`select from watches where place_id = 'perth'`
   expect(storedWatches.count).toBeGreaterThanOrEqual(confirmedCount)
 })
+
+it('polls a source ahead of its 30-minute schedule after a restart', async ({ deployment }) => {
+  const worker = await deployment.startWorker(['nsw-burns'])
+  const countSuccessfulPolls = () => worker.log.split('"status":"succeeded"').length - 1
+  const previousCount = countSuccessfulPolls()
+  await restartDatabase(deployment)
+  await expect.poll(countSuccessfulPolls, { timeout: 30_000 }).toBeGreaterThan(previousCount)
+})

@@ -21,3 +21,17 @@ export function connectDatabase(
     ...options,
   })
 }
+
+/** Calls `onReconnect` each time the server is reachable again after a lost connection, until the pool ends. */
+export async function listenForReconnect(sql: Database, onReconnect: () => void): Promise<void> {
+  let connectionCount = 0
+  // Nothing notifies this channel. The driver reopens a listening connection and reports each time.
+  await sql.listen(
+    'reconnect',
+    () => {},
+    () => {
+      connectionCount += 1
+      if (connectionCount > 1) onReconnect()
+    },
+  )
+}

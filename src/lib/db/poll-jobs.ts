@@ -7,7 +7,7 @@ export function getPollJobKey(sourceId: string): string {
   return `${POLL_TASK}:${sourceId}`
 }
 
-/** Asks a running worker to poll a source now. */
+/** Asks a running worker to poll a source now. The request is dropped if that source is being polled. */
 export async function requestPoll(sql: Queryable, sourceId: string): Promise<void> {
   await sql`
     select graphile_worker.add_job(
