@@ -1,3 +1,4 @@
+import { STATE_CODES } from '@southerly/core'
 import { TIME, buildSource } from '@/test/map-data'
 import { MAP_LAYERS } from './layers'
 import { describeSourceProblems } from './source-problems'
@@ -21,5 +22,13 @@ test('names only fire sources while every layer is off', () => {
 
   expect(describeSourceProblems(sources, [], TIME)).toEqual([
     'WA fire data unavailable since 20:19',
+  ])
+})
+
+test('an outage of every state is not spelt out', () => {
+  const sources = STATE_CODES.map((state) => buildSource('fires', { state, isAvailable: false }))
+
+  expect(describeSourceProblems(sources, MAP_LAYERS, TIME)).toEqual([
+    'All fire data unavailable since 20:19',
   ])
 })

@@ -1,4 +1,5 @@
 import {
+  STATE_CODES,
   describeOutage,
   formatStates,
   isSourceAvailable,
@@ -15,6 +16,23 @@ const SUBJECTS: [MapLayer, string][] = [
   ['hotspots', 'Hotspot'],
 ]
 
+function describeLayerProblems(
+  sources: SourceHealth[],
+  subject: string,
+  time: TimeContext,
+): string[] {
+  const unavailable = sources.filter((source) => !isSourceAvailable(source, time.now))
+  const incomplete = sources.filter(
+    (source) => source.isIncomplete && !unavailable.includes(source),
+  )
+  const outage = describeOutage(unavailable, subject, time)
+  const isNationwide = STATE_CODES.every((code) => unavailable.some(({ state }) => state === code))
+  return [
+    isNationwide ? outage?.replace(formatStates(unavailable), 'All') : outage,
+    incomplete.length > 0 ? `${formatStates(incomplete)} ${subject} data incomplete` : null,
+  ].flatMap((sentence) => sentence?.trim() ?? [])
+}
+
 /** Names the unavailable and incomplete sources of `layers`, and those of fires even if that layer is off. */
 export function describeSourceProblems(
   sources: SourceHealth[],
@@ -22,16 +40,11 @@ export function describeSourceProblems(
   time: TimeContext,
 ): string[] {
   return SUBJECTS.filter(([layer]) => layer === 'fires' || layers.includes(layer)).flatMap(
-    ([layer, subject]) => {
-      const layerSources = sources.filter(({ kind }) => kind === layer)
-      const unavailable = layerSources.filter((source) => !isSourceAvailable(source, time.now))
-      const incomplete = layerSources.filter(
-        (source) => source.isIncomplete && !unavailable.includes(source),
-      )
-      return [
-        describeOutage(unavailable, subject, time),
-        incomplete.length > 0 ? `${formatStates(incomplete)} ${subject} data incomplete` : null,
-      ].flatMap((sentence) => sentence?.trim() ?? [])
-    },
+    ([layer, subject]) =>
+      describeLayerProblems(
+        sources.filter(({ kind }) => kind === layer),
+        subject,
+        time,
+      ),
   )
 }
