@@ -4,8 +4,10 @@ import { Root } from '@southerly/app/Root'
 import { registerRootComponent } from 'expo'
 import { PhoneFrame } from './PhoneFrame'
 import { createBrowserServices } from './services'
+import { remeasureSlidersOnPress } from './slider-position'
 
 const services = createBrowserServices()
+remeasureSlidersOnPress()
 
 registerRootComponent(() => (
   <PhoneFrame>
