@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises'
 import type { Transaction } from '../db/client'
 import type { FireEventChange } from '../ingest/types'
 import { canAlert, matchFireChange } from './fire-matcher'
-import { MatchSet, type EnqueueResult } from './match-set'
+import { MatchSet } from './match-set'
 import { createFireSnapshot } from './snapshot'
 import { lockWatchIndex } from './watch-cache'
 
@@ -11,9 +11,9 @@ export async function enqueueFireAlerts(
   transaction: Transaction,
   changes: FireEventChange[],
   now: Date,
-): Promise<EnqueueResult> {
+): Promise<void> {
   const relevantChanges = changes.filter(canAlert)
-  if (relevantChanges.length === 0) return { matchCount: 0, pushCount: 0 }
+  if (relevantChanges.length === 0) return
 
   const index = await lockWatchIndex(transaction)
   const matches = new MatchSet()

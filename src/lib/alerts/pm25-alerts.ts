@@ -8,7 +8,7 @@ import {
 import type { Transaction } from '../db/client'
 import { selectActiveMonitors } from '../db/monitors'
 import type { NewObservation } from '../ingest/types'
-import { MatchSet, type EnqueueResult } from './match-set'
+import { MatchSet } from './match-set'
 import { matchReadings } from './pm25-matcher'
 import type { Pm25Snapshot } from './snapshot'
 import { lockWatchIndex } from './watch-cache'
@@ -34,14 +34,14 @@ export async function enqueuePm25Alerts(
   transaction: Transaction,
   observations: NewObservation[],
   now: Date,
-): Promise<EnqueueResult> {
+): Promise<void> {
   const index = await lockWatchIndex(transaction)
   const updatedIds = new Set(observations.map(({ monitorId }) => monitorId))
   const freshMonitors = (await selectActiveMonitors(transaction, now)).filter(
     ({ latest }) => getFreshness(latest.observedAt, now) === 'fresh',
   )
   const updatedMonitors = new Set(freshMonitors.filter(({ id }) => updatedIds.has(id)))
-  if (updatedMonitors.size === 0) return { matchCount: 0, pushCount: 0 }
+  if (updatedMonitors.size === 0) return
 
   await rearmWatchesAlertedBy(transaction, new Date(now.getTime() - REARM_AFTER_MS))
   const getSnapshot = createSnapshotCache()
