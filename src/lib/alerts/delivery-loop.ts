@@ -23,12 +23,13 @@ export function startDeliveryLoop({
     while (!shutdown.signal.aborted) {
       // Replaced before the delivery, so that a notification during it skips the next sleep.
       wakeUp = new AbortController()
-      try {
-        unlisten ??= await listenToOutbox(options.sql, () => wakeUp.abort())
-        await deliverDuePushes({ ...options, signal: shutdown.signal })
-      } catch (error) {
+      unlisten ??= await listenToOutbox(options.sql, () => wakeUp.abort()).catch((error) => {
+        logger.warn({ err: error }, 'LISTEN on the outbox failed')
+        return undefined
+      })
+      await deliverDuePushes({ ...options, signal: shutdown.signal }).catch((error) => {
         logger.error({ err: error }, 'Push delivery failed')
-      }
+      })
       await Promise.allSettled([sleep(pollIntervalMs, null, { signal: wakeUp.signal })])
     }
     await Promise.allSettled([unlisten?.()])

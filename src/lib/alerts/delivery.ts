@@ -92,12 +92,11 @@ async function recordOutcomes(
 }
 
 /** Sends the due pushes, highest level first, until none is due or in flight. */
-export async function deliverDuePushes(options: DeliveryOptions): Promise<{ sentCount: number }> {
+export async function deliverDuePushes(options: DeliveryOptions): Promise<void> {
   const { sql, getNow, signal } = options
   const holderId = randomUUID()
   const sendsInFlight = new Set<Promise<void>>()
   const outcomes: Outcome[] = []
-  let sentCount = 0
 
   async function startSends(): Promise<number> {
     const maxCount = Math.min(CLAIM_BATCH_SIZE, MAX_CONCURRENT_SEND_COUNT - sendsInFlight.size)
@@ -107,7 +106,6 @@ export async function deliverDuePushes(options: DeliveryOptions): Promise<{ sent
     const pushes = await claimPushes(sql, { holderId, maxCount, now, expiresAt })
     for (const push of pushes) {
       const send = sendPush(push, options).then((status) => {
-        if (status === 'sent') sentCount += 1
         outcomes.push({ ...push, status })
         sendsInFlight.delete(send)
       })
@@ -121,7 +119,7 @@ export async function deliverDuePushes(options: DeliveryOptions): Promise<{ sent
       await recordOutcomes(options, holderId, outcomes.splice(0))
       const startedCount = await startSends()
       if (startedCount > 0 || outcomes.length > 0) continue
-      if (sendsInFlight.size === 0) return { sentCount }
+      if (sendsInFlight.size === 0) return
       await sleep(IN_FLIGHT_POLL_INTERVAL_MS)
     }
   } finally {

@@ -67,6 +67,7 @@ create table outbox (
   installation_id integer not null,
   id bigint generated always as identity,
   created_at timestamptz not null,
+  -- Infinity while the installation has no token.
   due_at timestamptz not null default '-infinity',
   priority smallint not null,
   failure_count integer not null default 0,
@@ -76,7 +77,7 @@ create table outbox (
   primary key (installation_id, id)
 );
 
-create index outbox_due on outbox (priority desc, due_at, id);
+create index outbox_due on outbox (priority desc, due_at, id) where due_at < 'infinity';
 
 -- Only the holder of an installation's lease sends to it, which keeps its pushes in order.
 create table push_leases (
