@@ -213,3 +213,12 @@ test('a log entry keeps the facts of its own time after the event changes', asyn
     { title: 'Emergency Warning: Home', warningLevel: 'emergency' },
   ])
 })
+
+test('agency text with quotes, a backslash or half an emoji stays text', async () => {
+  const phone = await createWatchingPhone()
+
+  const [push] = await publishFire({ locality: `O'Neil "Creek" \\N \ud83d` })
+
+  expect(push.body).toContain(`O'Neil "Creek" \\N`)
+  expect(await phone.listWatches()).toMatchObject([{ lastAlertAt: push.createdAt }])
+})
