@@ -37,6 +37,9 @@ export async function buildFirstBundle(appUrl: string): Promise<void> {
   if (!bundlePath) throw new Error(`The page at ${appUrl} references no bundle`)
 
   const response = await fetch(new URL(bundlePath, appUrl))
+  if (!response.ok) {
+    const { message }: { message: string } = await response.json()
+    throw new Error(`The app failed to bundle: ${message}`)
+  }
   await response.arrayBuffer()
-  if (!response.ok) throw new Error(`The app failed to bundle. The cause is at ${response.url}`)
 }
