@@ -40,6 +40,10 @@ function isDatabaseUnavailable(error: unknown): boolean {
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error
+  // Node.js throws this from a request body when the client disconnects.
+  if (error instanceof Error && error.message === 'aborted') {
+    return new ApiError(400, 'invalid_input', 'body: the request was aborted')
+  }
   logger.error({ err: error }, 'Request failed')
   return isDatabaseUnavailable(error)
     ? new ApiError(503, 'database_unavailable', 'The server cannot reach its database', {
