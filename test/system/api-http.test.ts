@@ -31,6 +31,15 @@ test.each([
   expect(schema.safeParse(await response.json()).error).toBeUndefined()
 })
 
+test.each(['gzip, deflate, br', 'br, gzip', 'gzip;q=0.5', 'gzip;q=0', 'GZIP', 'deflate'])(
+  'the precompressed route is readable with Accept-Encoding "%s"',
+  async (encoding) => {
+    const response = await sendRequest('/gazetteer', { headers: { 'Accept-Encoding': encoding } })
+
+    expect(await response.json()).toHaveProperty('places')
+  },
+)
+
 test.each([CONDITIONS_PATH, '/monitors', '/gazetteer'])(
   '%s responds 304 to its ETag',
   async (path) => {
@@ -83,10 +92,12 @@ test.each(['/sources', '/conditions?lat=invalid'])(
 test.each([
   ['GET', '/unknown/path', 404, 'not_found'],
   ['PUT', '/unknown', 404, 'not_found'],
+  ['GET', '/Gazetteer', 404, 'not_found'],
   ['GET', '/fires/unknown', 404, 'not_found'],
   ['GET', '/fires/a%00b', 400, 'invalid_input'],
   ['GET', '/conditions', 400, 'invalid_input'],
   ['POST', '/conditions', 405, 'method_not_allowed'],
+  ['GET', '/installation', 405, 'method_not_allowed'],
   ['DELETE', '/gazetteer', 405, 'method_not_allowed'],
 ])('%s %s is a %i in the error format', async (method, path, status, code) => {
   const response = await sendRequest(path, { method })
