@@ -220,8 +220,8 @@ test('deleting from an edited form returns to Places', async ({ app, page, fixtu
   await expect(app.getButton('Choose a place')).toBeVisible()
 })
 
-test('saving from a deep link lands on Home', async ({ app, fixtureApi }) => {
-  const path = '/place/new?name=Farm&lat=-31.9&lon=116.17'
+test('saving from a deep link lands on the tab’s first screen', async ({ app, fixtureApi }) => {
+  const path = '/(tabs)/(home)/place/new?name=Farm&lat=-31.9&lon=116.17'
   await app.launch({ apiUrl: fixtureApi.url, places: [], path })
 
   await app.getButton('Save').click()

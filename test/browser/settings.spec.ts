@@ -1,5 +1,6 @@
 import { SEED_PLACES } from '../../dev/browser/app-driver'
 import { getInstantBeforeNow } from '../../dev/fixture-api/fixtures'
+import { selectSearchResult } from './support/places'
 import { expect, test } from './support/test'
 
 function launchSettings(app, fixtureApi, path = '/settings') {
@@ -95,4 +96,17 @@ test('Reset all data returns to First run and leaves no trace of a place', async
   await expect(app.getButton('I understand')).toBeVisible()
   const storedEntries = await page.evaluate(() => Object.entries(localStorage))
   expect(storedEntries.filter(([, value]) => /Nanna’s|"nanna"|lat=/.test(value))).toEqual([])
+})
+
+test('a place can be added straight after a reset', async ({ app, fixtureApi }) => {
+  await launchSettings(app, fixtureApi)
+  await app.getButton('Reset all data').click()
+  await app.getButton('Reset').click()
+
+  await app.getButton('I understand').click()
+  await app.getButton('Choose a place').click()
+  await selectSearchResult(app, 'Hobart')
+  await app.getButton('Save').click()
+
+  await expect(app.getPlaceCard('Hobart')).toContainText('PM2.5 at')
 })

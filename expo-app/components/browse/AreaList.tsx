@@ -1,10 +1,8 @@
 import { formatCount, type StateCode } from '@southerly/core'
 import { router } from 'expo-router'
 import type { ReactElement, ReactNode } from 'react'
-import { COLORS } from '@/constants/theme'
 import type { BrowseArea } from '@/lib/browse/list-areas'
 import type { BrowseData } from '@/lib/browse/useBrowseData'
-import { AppText } from '../AppText'
 import { GroupedList } from '../GroupedList'
 import { LinkRow, RowGroup } from '../RowGroup'
 import { OutageNotice } from './OutageNotice'
@@ -14,20 +12,14 @@ function AreaRow({ state, area }: { state: StateCode; area: BrowseArea }): React
   return (
     <LinkRow
       label={area.name}
-      accessibilityLabel={`${area.name}, ${formatCount(monitorCount, 'monitor')}`}
+      detail={monitorCount === 0 ? 'No monitor' : formatCount(monitorCount, 'monitor')}
       onPress={() =>
         router.navigate({
           pathname: '/browse/[stateCode]/[areaId]',
           params: { stateCode: state, areaId: area.id },
         })
       }
-    >
-      {monitorCount > 0 && (
-        <AppText variant="detail" color={COLORS.muted} maxFontSizeMultiplier={1.3}>
-          {formatCount(monitorCount, 'monitor')}
-        </AppText>
-      )}
-    </LinkRow>
+    />
   )
 }
 

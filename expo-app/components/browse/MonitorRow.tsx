@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   text: { flexGrow: 1, flexBasis: 130, gap: 2 },
-  reading: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
+  reading: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
 })

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { SPACING } from '@/constants/theme'
+import { COLORS, SPACING } from '@/constants/theme'
 
 /** Holds a screen's main action below its scrolling content. */
 export function ActionBar({ children }: PropsWithChildren): ReactNode {
@@ -8,5 +8,11 @@ export function ActionBar({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  bar: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: COLORS.separator,
+  },
 })

@@ -11,6 +11,8 @@ export function useGazetteer(): ResourceState<Gazetteer> {
   const result = useQuery({
     ...createResourceQuery(api, GAZETTEER_RESOURCE),
     gcTime: Infinity,
+    refetchInterval: false,
+    refetchOnMount: (query) => query.state.error === null,
     refetchOnReconnect: true,
     refetchOnWindowFocus: true,
   })

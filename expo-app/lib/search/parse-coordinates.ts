@@ -9,7 +9,7 @@ interface Angle {
 }
 
 /** The range in which a latitude typed without a sign is probably a southern one. */
-const AUSTRALIA_BOUNDS = { south: -44, north: -9, west: 112, east: 160 }
+const COVERAGE_BOUNDS = { south: -44, north: -9, west: 112, east: 160 }
 
 const NUMBER = String.raw`\d+(?:\.\d+)?`
 const LABEL = String.raw`(?:(?:lat|lon) ?)?`
@@ -66,8 +66,8 @@ function isLongitudeFirst(first: Angle, second: Angle): boolean {
   return Math.abs(first.degrees) > 90
 }
 
-function isInAustraliaBounds({ lat, lon }: Coordinates): boolean {
-  const { south, north, west, east } = AUSTRALIA_BOUNDS
+function isInCoverageBounds({ lat, lon }: Coordinates): boolean {
+  const { south, north, west, east } = COVERAGE_BOUNDS
   return lat >= south && lat <= north && lon >= west && lon <= east
 }
 
@@ -90,6 +90,6 @@ export function parseCoordinates(text: string): Coordinates[] | null {
   if (!coordinatesSchema.safeParse(point).success) return []
 
   const southernPoint = { lat: -point.lat, lon: point.lon }
-  const isSignAmbiguous = !latitude.hasDirection && isInAustraliaBounds(southernPoint)
+  const isSignAmbiguous = !latitude.hasDirection && isInCoverageBounds(southernPoint)
   return isSignAmbiguous ? [southernPoint, point] : [point]
 }
