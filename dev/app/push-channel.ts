@@ -1,10 +1,5 @@
 import { pushPayloadSchema, type AppPushChannel, type PushPayload } from '@southerly/core'
-import { readScript } from './notifications/script-storage'
-
-declare global {
-  /** Delivers a push as the push service would, for tests and the browser's console. */
-  var deliverPush: (payload: PushPayload) => void
-}
+import { readScript } from './notifications/script'
 
 /** The app's side of the local channel. It receives the dev worker's pushes unless `pushUrl` is empty. */
 export function createBrowserPushChannel(pushUrl: string): AppPushChannel | null {

@@ -14,3 +14,24 @@ export interface NotificationScript {
   /** The push whose tap starts the next launch. */
   launchPush: PushPayload | null
 }
+
+declare global {
+  /** Delivers a push as the push service would, for tests and the browser's console. */
+  var deliverPush: (payload: PushPayload) => void
+}
+
+const DEFAULT_SCRIPT: NotificationScript = {
+  permission: 'granted',
+  promptResult: 'granted',
+  registration: 'succeeds',
+  hasPushChannel: true,
+  launchPush: null,
+}
+
+export function readScript(): NotificationScript {
+  return { ...DEFAULT_SCRIPT, ...JSON.parse(localStorage.getItem(NOTIFICATION_SCRIPT_KEY) ?? '{}') }
+}
+
+export function updateScript(changes: Partial<NotificationScript>): void {
+  localStorage.setItem(NOTIFICATION_SCRIPT_KEY, JSON.stringify({ ...readScript(), ...changes }))
+}

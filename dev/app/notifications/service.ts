@@ -1,7 +1,7 @@
 import type { PushPayload } from '@southerly/core'
 import { createStore } from 'zustand/vanilla'
 import type { NotificationService } from '@/lib/alerts/notifications'
-import { readScript, updateScript } from './script-storage'
+import { readScript, updateScript } from './script'
 
 const tapHandlers = new Set<(payload: PushPayload) => void>()
 
