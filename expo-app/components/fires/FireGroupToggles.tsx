@@ -14,7 +14,7 @@ interface FireGroupTogglesProps {
   onChange(hiddenGroups: FireGroup[]): void
 }
 
-/** Stat tiles that also show or hide their reports. */
+/** Stat tiles that show or hide their reports. The icon is an eye, because a tick would read as reassurance. */
 export function FireGroupToggles({
   counts,
   hiddenGroups,
@@ -40,12 +40,12 @@ export function FireGroupToggles({
           >
             <View style={styles.countLine}>
               <AppText variant="title" color={isShown && count ? COLORS.text : COLORS.muted}>
-                {count ?? '?'}
+                {counts ? (count ?? '?') : '–'}
               </AppText>
               <Icon
-                name={isShown ? 'checkmark-circle' : 'ellipse-outline'}
+                name={isShown ? 'eye' : 'eye-off-outline'}
                 size={20}
-                color={isShown ? COLORS.accent : COLORS.outline}
+                color={isShown ? COLORS.accent : COLORS.muted}
               />
             </View>
             <AppText variant="caption" color={COLORS.muted}>

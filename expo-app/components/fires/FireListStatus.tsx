@@ -1,8 +1,9 @@
 import type { FireSummary } from '@southerly/core'
 import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { COLORS } from '@/constants/theme'
 import type { FireList } from '@/lib/fires/fire-list'
 import type { NearbyFiresState } from '@/lib/fires/useNearbyFires'
-import { COLORS } from '@/constants/theme'
 import { AppText } from '../AppText'
 import { Separator } from '../Card'
 import { OUTSIDE_COVERAGE_STATUS, ResourceView } from '../ResourceView'
@@ -34,12 +35,19 @@ export function FireListStatus({ state, hiddenNote, onShowAll }: FireListStatusP
   return (
     <ResourceView state={state} subject="Fire data">
       {(list) => {
-        if (isEmpty(list)) return <StatusMessage {...describeEmptyList(list.summary)} />
+        if (isEmpty(list)) {
+          return (
+            <View style={styles.emptyMessage}>
+              <StatusMessage {...describeEmptyList(list.summary)} />
+            </View>
+          )
+        }
         if (hiddenNote === null) return <FireListSummary list={list} />
-        const statesOnlyAbsence = list.summary.status === 'none' && list.summary.notice === null
+        // "No fires reported" would misdescribe a list that the toggles have emptied.
+        const isSummaryShown = list.summary.status !== 'none' || list.summary.notice !== null
         return (
           <>
-            {!statesOnlyAbsence && (
+            {isSummaryShown && (
               <>
                 <FireListSummary list={list} />
                 <Separator />
@@ -62,3 +70,5 @@ export function FireListStatus({ state, hiddenNote, onShowAll }: FireListStatusP
     </ResourceView>
   )
 }
+
+const styles = StyleSheet.create({ emptyMessage: { alignSelf: 'center', maxWidth: 280 } })

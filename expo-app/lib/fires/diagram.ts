@@ -16,7 +16,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180
 const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE
 
 /** The SVG view box. The padding keeps shapes clear of the scale bar and the north arrow. */
-export const DIAGRAM_SIZE = { width: 340, height: 200, padding: 34 } as const
+export const DIAGRAM_SIZE = { width: 340, height: 250, padding: 42 } as const
 
 /** The smallest distance that each axis spans, which sets the scale for a single point. */
 const MIN_SPAN_KM = 1

@@ -2,6 +2,7 @@ import { formatAge } from '@southerly/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { COLORS, CORNER_RADII, SPACING, WARNING_COLORS } from '@/constants/theme'
+import { isFireDataStale } from '@/lib/fires/fire-list'
 import type { FireReport } from '@/lib/fires/fire-report'
 import { describeProximity } from '@/lib/fires/fire-text'
 import { getDisplayedLevel } from '@/lib/map/appearance'
@@ -17,6 +18,8 @@ const NEUTRAL_ACTION_COLORS = { fill: COLORS.raised, text: COLORS.text }
 export function FireHeadline({ report, now }: { report: FireReport; now: Date }): ReactNode {
   const { fire } = report
   const isRetired = fire.retiredAt !== null
+  const isCurrent =
+    !isRetired && fire.missingSince === null && !isFireDataStale(report.currentAsOf, now)
   const level = isRetired ? 'none' : getDisplayedLevel(fire)
   const actionColors = level === 'none' ? NEUTRAL_ACTION_COLORS : WARNING_COLORS[level]
   const distanceText = describeProximity(report, 'your location')
@@ -38,7 +41,7 @@ export function FireHeadline({ report, now }: { report: FireReport; now: Date })
         {fire.action !== null && (
           <View accessible style={[styles.action, { backgroundColor: actionColors.fill }]}>
             <AppText variant="overline" color={actionColors.text}>
-              {`${fire.agency} ${isRetired ? 'last said' : 'says'}`}
+              {`${fire.agency} ${isCurrent ? 'says' : 'last said'}`}
             </AppText>
             <AppText variant="title" color={actionColors.text}>
               {fire.action}
