@@ -153,7 +153,7 @@ test('coordinates in New Zealand read "Outside coverage" before saving', async (
   await getSearchField(page).fill('36.85 S 174.76 E')
   await app.getButton('36.8500° S, 174.7600° E').click()
 
-  await expect(app.getText('Outside coverage').first()).toBeVisible()
+  await expect(app.getText('Outside coverage')).toBeVisible()
 })
 
 test('a name of 41 characters is refused beside its field', async ({ app, page, fixtureApi }) => {
