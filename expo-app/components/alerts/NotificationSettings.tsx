@@ -1,6 +1,7 @@
 import type { Place, WatchSettings } from '@southerly/core'
+import { useHeaderHeight } from 'expo-router/react-navigation'
 import { startTransition, useOptimistic, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet } from 'react-native'
 import { SPACING } from '@/constants/theme'
 import { WATCH_STATUS_LABELS } from '@/lib/alerts/coverage'
 import { useConditions } from '@/lib/hooks/useConditions'
@@ -26,6 +27,7 @@ export function NotificationSettings({ place }: { place: Place }): ReactNode {
   const status = useWatchStatus(place.id)
   const conditionsState = useConditions(place)
   const refreshControl = useRefreshControl()
+  const headerHeight = useHeaderHeight()
   useSyncRevalidation()
 
   function saveChanges(changes: Partial<WatchSettings>): void {
@@ -37,24 +39,33 @@ export function NotificationSettings({ place }: { place: Place }): ReactNode {
 
   return (
     <DetailScreen title="Notifications" states={[conditionsState]}>
-      <ScreenScrollView refreshControl={refreshControl}>
-        <AppText variant="title" role="heading" style={styles.placeName}>
-          {place.name}
-        </AppText>
-        <WatchFields
-          point={place}
-          value={settings}
-          onChange={saveChanges}
-          statusLabel={status.type === 'off' ? undefined : WATCH_STATUS_LABELS[status.type]}
-        />
-        {storedSettings.enabled && (
-          <CardErrorBoundary>
-            <CoverageGroup place={place} />
-          </CardErrorBoundary>
-        )}
-      </ScreenScrollView>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={headerHeight}
+        style={styles.form}
+      >
+        <ScreenScrollView refreshControl={refreshControl} automaticallyAdjustKeyboardInsets={false}>
+          <AppText variant="title" role="heading" style={styles.placeName}>
+            {place.name}
+          </AppText>
+          <WatchFields
+            point={place}
+            value={settings}
+            onChange={saveChanges}
+            statusLabel={status.type === 'off' ? undefined : WATCH_STATUS_LABELS[status.type]}
+          />
+          {storedSettings.enabled && (
+            <CardErrorBoundary>
+              <CoverageGroup place={place} />
+            </CardErrorBoundary>
+          )}
+        </ScreenScrollView>
+      </KeyboardAvoidingView>
     </DetailScreen>
   )
 }
 
-const styles = StyleSheet.create({ placeName: { paddingHorizontal: SPACING.lg } })
+const styles = StyleSheet.create({
+  form: { flex: 1 },
+  placeName: { paddingHorizontal: SPACING.lg },
+})

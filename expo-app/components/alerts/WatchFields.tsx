@@ -1,4 +1,4 @@
-import type { Coordinates, WatchSettings } from '@southerly/core'
+import { summarizeFires, type Coordinates, type WatchSettings } from '@southerly/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SPACING } from '@/constants/theme'
@@ -8,6 +8,8 @@ import { useDelivery } from '@/lib/alerts/useDelivery'
 import { createConditionsResource } from '@/lib/api/resources'
 import { useTimeContext } from '@/lib/contexts/ClockContext'
 import { useResource } from '@/lib/hooks/useResource'
+import { CardBody } from '../Card'
+import { FireOverview } from '../fires/FireOverview'
 import { RadiusPicker } from '../RadiusPicker'
 import { OUTSIDE_COVERAGE_STATUS } from '../ResourceView'
 import { Row, RowGroup, SwitchRow } from '../RowGroup'
@@ -15,6 +17,9 @@ import { CheckRow } from './CheckRow'
 import { FireModePicker } from './FireModePicker'
 import { NotificationsOffRow } from './NotificationsOffRow'
 import { ThresholdField } from './ThresholdField'
+
+const RADIUS_NOTE = 'What counts as near, for alerts and on this place’s card.'
+const EXISTING_FIRES_NOTE = 'A fire that is already listed alerts only if it escalates.'
 
 interface WatchFieldsProps {
   point: Coordinates
@@ -58,18 +63,23 @@ export function WatchFields({ point, value, onChange, statusLabel }: WatchFields
         {areNotificationsOff && <NotificationsOffRow delivery={delivery} />}
       </RowGroup>
 
-      <RowGroup title="Distance" footer="What counts as near, for alerts and on this place’s card.">
+      <RowGroup
+        title="Distance"
+        footer={value.enabled ? `${RADIUS_NOTE} ${EXISTING_FIRES_NOTE}` : RADIUS_NOTE}
+      >
         <View style={styles.radius}>
           <RadiusPicker value={value.radiusKm} onChange={(radiusKm) => onChange({ radiusKm })} />
         </View>
+        {value.enabled && conditions?.isCovered && (
+          <CardBody accessible>
+            <FireOverview fires={summarizeFires(conditions.fires, time)} />
+          </CardBody>
+        )}
       </RowGroup>
 
       {value.enabled && (
         <>
-          <RowGroup
-            title="Fire alerts"
-            footer="A fire that is already listed alerts only if it escalates."
-          >
+          <RowGroup title="Fire alerts">
             <FireModePicker
               value={value.fireMode}
               onChange={(fireMode) => onChange({ fireMode })}
