@@ -27,8 +27,7 @@ export function MapButtons({
 
   async function locatePhone(): Promise<void> {
     setIsLocating(true)
-    const position = await requestPosition()
-    setIsLocating(false)
+    const position = await requestPosition().finally(() => setIsLocating(false))
     if (typeof position === 'string') showToast(POSITION_FAILURE_MESSAGES[position])
     else navigation.showLocation(roundCoordinates(position, POSITION_DECIMALS))
   }

@@ -24,6 +24,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 )
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'))
+jest.mock('expo-router/react-navigation', () => ({ useRoute: () => ({}) }))
 jest.mock('expo-router', () => ({
   useFocusEffect: () => {},
   useIsFocused: () => true,

@@ -170,8 +170,17 @@ describe('presses', () => {
 })
 
 describe('camera', () => {
+  test('does not move before the map has a size', () => {
+    mapMethods.animateToRegion.mockClear()
+
+    renderReadySurface()
+
+    expect(mapMethods.animateToRegion).not.toHaveBeenCalled()
+  })
+
   test('moves to new bounds', () => {
     renderReadySurface()
+    fireEvent(findOne('MapView'), 'layout', { nativeEvent: { layout: { height: 600 } } })
 
     screen.rerender(buildSurface({ cameraBounds: [150, -35, 152, -31] }))
 

@@ -67,10 +67,13 @@ export function GoogleMapSurface({
   const [initialRegion] = useState(() => toRegion(cameraBounds))
   // Children that mount earlier may never attach on iOS. Unlike `onMapLoaded`, this needs no tiles.
   const [isMapReady, setIsMapReady] = useState(false)
+  // Android throws if the camera is fitted to bounds before the map has a size.
+  const [hasSize, setHasSize] = useState(false)
 
   useEffect(() => {
-    if (isMapReady) mapRef.current?.animateToRegion(toRegion(cameraBounds), CAMERA_ANIMATION_MS)
-  }, [isMapReady, cameraBounds])
+    if (isMapReady && hasSize)
+      mapRef.current?.animateToRegion(toRegion(cameraBounds), CAMERA_ANIMATION_MS)
+  }, [isMapReady, hasSize, cameraBounds])
 
   // The event's own region is not used: on iOS its centre is not midway between its edges.
   async function reportViewport(): Promise<void> {
@@ -79,8 +82,7 @@ export function GoogleMapSurface({
     if (!boundaries) return
     const { longitude: west, latitude: south } = boundaries.southWest
     const { longitude: east, latitude: north } = boundaries.northEast
-    const hasLayout = north > south
-    if (hasLayout) onViewportChange?.([west, south, east < west ? east + 360 : east, north])
+    if (north > south) onViewportChange?.([west, south, east < west ? east + 360 : east, north])
   }
 
   function reportPress({ latitude, longitude }: LatLng): void {
@@ -104,6 +106,7 @@ export function GoogleMapSurface({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsIndoors={false}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHasSize(true)}
       onMapReady={() => setIsMapReady(true)}
       onRegionChangeComplete={reportViewport}
       onPress={handlePress}

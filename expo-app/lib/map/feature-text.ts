@@ -12,7 +12,7 @@ import {
   type MapMonitor,
 } from '@southerly/core'
 
-export interface FeatureText {
+interface FeatureText {
   title: string
   details: string[]
 }

@@ -8,7 +8,7 @@ const LIMITS: Record<MapFeature['type'], Omit<ClusterOptions, 'zoom'>> = {
   hotspot: { spacing: 14, maxClusterCount: 120 },
 }
 
-/** The highest zoom has no spacing, so that zooming in always separates a cluster. */
+/** The highest zoom has no spacing, so it clusters only what exceeds `maxClusterCount`. */
 export function getClusterOptions(type: MapFeature['type'], zoom: number): ClusterOptions {
   const { spacing, maxClusterCount } = LIMITS[type]
   return { zoom, maxClusterCount, spacing: zoom === MAX_MAP_ZOOM ? 0 : spacing }

@@ -9,7 +9,7 @@ import { Button } from '../../Button'
 import { IconText } from '../../IconText'
 
 export function HotspotSummary({ hotspot }: { hotspot: MapHotspot }): ReactNode {
-  const { detectedAt, satellite, confidence, powerMw, timeZone } = hotspot
+  const { count, detectedAt, satellite, confidence, powerMw, timeZone } = hotspot
   const time = useTimeContext(timeZone)
   return (
     <>
@@ -24,6 +24,12 @@ export function HotspotSummary({ hotspot }: { hotspot: MapHotspot }): ReactNode 
         <IconText icon="thermometer-outline" color={COLORS.text}>
           {`Radiated heat ${powerMw} MW`}
         </IconText>
+      )}
+      {count > 1 && (
+        <IconText
+          icon="layers-outline"
+          color={COLORS.text}
+        >{`The latest of ${count} detections here`}</IconText>
       )}
       <Button
         label="View data sources"

@@ -78,7 +78,11 @@ export function useForecastLayer(
   })
 
   useEffect(() => {
-    if (forecasts) pruneMapCache(cacheFiles, forecasts)
+    try {
+      if (forecasts) pruneMapCache(cacheFiles, forecasts)
+    } catch {
+      // A file error must not take the map down. The next change of `forecasts` prunes again.
+    }
   }, [cacheFiles, forecasts])
 
   const emptyLayer = { ...frame, image: null, isLoading: false, problem: null }

@@ -1,34 +1,46 @@
-import type { FireDetail, Place } from '@southerly/core'
+import type { FireEvent, Place } from '@southerly/core'
 import { useLocalSearchParams, useNavigation } from 'expo-router'
+import { useRoute, type NavigationProp } from 'expo-router/react-navigation'
 import { useEffect, useEffectEvent } from 'react'
 import { createFireDetailResource } from '../../api/resources'
+import { readFireCopies } from '../../fires/fire-report'
 import { useResources } from '../../hooks/useResource'
-import { usePlace } from '../../hooks/useUserData'
+import { useUserData } from '../../hooks/useUserData'
+import { findNewest, useReadSnapshot } from '../../offline/snapshots'
 import { showToast } from '../../toast'
 
 type MapParams = { placeId?: string; eventId?: string }
 
 /** A link to a fire may also name the place from which the fire was opened. */
-export interface MapLink {
+interface MapLink {
   place: Place | undefined
-  fire: FireDetail | undefined
+  fire: FireEvent | undefined
 }
 
 /** Calls `onOpen` with what the route's params name, then clears them, so the same link works again. */
 export function useMapLink(onOpen: (link: MapLink) => void): void {
-  const navigation = useNavigation<{ setParams(params: MapParams): void }>()
+  const navigation = useNavigation<NavigationProp<{ map: undefined }>>()
+  const { key } = useRoute()
   const { placeId, eventId } = useLocalSearchParams<MapParams>()
-  const place = usePlace(placeId)
+  const { places } = useUserData()
+  const readSnapshot = useReadSnapshot()
   const fireState = useResources(eventId ? [createFireDetailResource(eventId)] : []).at(0)
 
-  const openLink = useEffectEvent(() => {
-    if (fireState && !fireState.data) showToast('That fire could not be loaded.')
-    onOpen({ place, fire: fireState?.data })
-    navigation.setParams({ placeId: undefined, eventId: undefined })
+  const openLinkIfReady = useEffectEvent(() => {
+    // The screen that made the link has cached the fire, so the map rarely waits for the request.
+    const fire = eventId
+      ? findNewest(readFireCopies(readSnapshot, eventId, places))?.data
+      : undefined
+    if (fireState && !fire) {
+      if (fireState.failure === null) return
+      showToast('That fire could not be loaded.')
+    }
+    onOpen({ place: places.find(({ id }) => id === placeId), fire })
+    // A link pushes a second map if this tab has a detail screen open. Only this one is kept.
+    navigation.reset({ routes: [{ key, name: 'map' }] })
   })
 
-  const isFireLoading = fireState !== undefined && !fireState.data && fireState.failure === null
   useEffect(() => {
-    if ((placeId || eventId) && !isFireLoading) openLink()
-  }, [placeId, eventId, isFireLoading])
+    if (placeId || eventId) openLinkIfReady()
+  }, [placeId, eventId, fireState?.data, fireState?.failure])
 }

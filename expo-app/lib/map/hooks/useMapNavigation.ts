@@ -1,5 +1,7 @@
 import {
   DEFAULT_WATCH_SETTINGS,
+  MAX_MAP_ZOOM,
+  snapToArea,
   type Bounds,
   type Coordinates,
   type MapFeature,
@@ -31,7 +33,7 @@ export interface MapNavigation {
   /** `opener` gets the screen reader's focus back when the sheet closes. */
   openSheet(selection: MapSelection, options: { point?: Coordinates; opener?: View | null }): void
   closeSheet(): void
-  /** Zooms in on a cluster, or opens the sheet of a single feature. */
+  /** Zooms in on a cluster, or opens the sheet of a single feature or of a cluster at the highest zoom. */
   openFeature(feature: MapFeature, opener?: View | null): void
 }
 
@@ -62,7 +64,7 @@ export function useMapNavigation(view: MapView, updateView: UpdateMapView): MapN
   }
 
   const openSheet: MapNavigation['openSheet'] = (selection, { point, opener }) => {
-    setSheet({ selection, opener })
+    setSheet({ selection, opener: opener ?? sheet?.opener })
     const revealingBounds = point && !isListShown && revealAboveSheet(view.viewport, point)
     if (revealingBounds) moveCamera(revealingBounds)
   }
@@ -96,7 +98,8 @@ export function useMapNavigation(view: MapView, updateView: UpdateMapView): MapN
       setSheet(null)
     },
     openFeature: (feature, opener) => {
-      if (feature.count > 1) showBounds(frameCluster(feature.bounds), focus)
+      const canZoomIn = snapToArea(view.viewport).zoom < MAX_MAP_ZOOM
+      if (feature.count > 1 && canZoomIn) showBounds(frameCluster(feature.bounds), focus)
       else openSheet(feature, { point: feature, opener })
     },
   }
