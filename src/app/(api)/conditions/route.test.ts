@@ -151,30 +151,30 @@ describe('fires', () => {
     expect((await getFireSummary()).status).toBe('unavailable')
   })
 
-  test('"as of" is never newer than the count while polls commit', async () => {
-    const pollCount = 150
-    const startMs = Date.now()
-    const responses = []
-    let isPolling = true
-    // Poll N adds event N and is dated N ms after `startMs`.
-    const commitPoll = (pollNumber) =>
-      database.sql.begin(async (transaction) => {
-        await storeFire(transaction, { id: `fire-${pollNumber}` })
-        await storePollSuccess(transaction, 'nsw-fires', new Date(startMs + pollNumber))
-      })
-    const readWhilePolling = async () => {
-      while (isPolling) {
-        const { fireCount, currentAsOf } = await getFireSummary()
-        responses.push({ fireCount, pollNumber: Date.parse(currentAsOf) - startMs })
-      }
-    }
+  test('a poll that commits during a request gives its "as of" only with its events', async () => {
+    const { sql } = database
+    const polledAt = new Date()
+    const countWaitingQueries = async () =>
+      (
+        await sql`
+      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`
+      ).length
+    await getConditions()
+    await storePollSuccess(sql, 'nsw-air')
+    let pendingSummary
 
-    const readers = Promise.all([readWhilePolling(), readWhilePolling(), readWhilePolling()])
-    for (let pollNumber = 1; pollNumber <= pollCount; pollNumber++) await commitPoll(pollNumber)
-    isPolling = false
-    await readers
+    // The lock pauses the request between its version check and its read of the source states.
+    await sql.begin(async (transaction) => {
+      await transaction`lock table source_states`
+      pendingSummary = getFireSummary()
+      await expect.poll(countWaitingQueries, { timeout: 10_000 }).toBe(1)
+      await storeFire(transaction, { id: 'new' })
+      await storePollSuccess(transaction, 'nsw-fires', polledAt)
+    })
 
-    expect(responses.length).toBeGreaterThan(10)
-    expect(responses.filter(({ fireCount, pollNumber }) => fireCount < pollNumber)).toEqual([])
+    expect(await pendingSummary).toMatchObject({
+      fireCount: 1,
+      currentAsOf: polledAt.toISOString(),
+    })
   })
 })
