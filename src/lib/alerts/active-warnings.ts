@@ -1,6 +1,6 @@
 import type { Coordinates } from '@southerly/core'
-import { selectActiveWarningVersions } from '../db/alert-matching'
-import type { Queryable } from '../db/client'
+import { selectActiveWarningVersions, selectFireEventsVersion } from '../db/alert-matching'
+import type { Queryable, Transaction } from '../db/client'
 import { selectFireEventsByIds } from '../db/fire-events'
 import { measureDistanceKm, prepareGeometry, type PreparedGeometry } from '../geo/distance'
 import { computeRadiusBounds, doBoxesIntersect } from '../geo/sphere'
@@ -21,11 +21,10 @@ export interface NearbyWarning {
 /** The result of the last load by event id, kept so that an unchanged warning is not prepared again. */
 let loadedWarnings = new Map<string, ActiveWarning>()
 
-/**
- * Returns the unfinished fire warnings as `sql` sees them now. The index that serves reads may lag
- * the database briefly, which would let a watch write miss a warning that has just been committed.
- */
-export async function loadActiveWarnings(sql: Queryable): Promise<ActiveWarning[]> {
+/** The last load, which every caller that sees the same version shares. */
+let lastLoad: { version: string; warnings: Promise<ActiveWarning[]> } | null = null
+
+async function loadChangedWarnings(sql: Queryable): Promise<ActiveWarning[]> {
   const warnings = new Map<string, ActiveWarning>()
   const changedIds: string[] = []
   for (const { id, contentHash, escalatedAt } of await selectActiveWarningVersions(sql)) {
@@ -43,6 +42,19 @@ export async function loadActiveWarnings(sql: Queryable): Promise<ActiveWarning[
   }
   loadedWarnings = warnings
   return [...warnings.values()]
+}
+
+/**
+ * Returns the unfinished fire warnings, including every change committed before the call. It takes a
+ * transaction, because a shared load that queued for a connection could wait on its own callers.
+ */
+export async function loadActiveWarnings(transaction: Transaction): Promise<ActiveWarning[]> {
+  const version = await selectFireEventsVersion(transaction)
+  if (lastLoad?.version !== version) {
+    lastLoad = { version, warnings: loadChangedWarnings(transaction) }
+    lastLoad.warnings.catch(() => (lastLoad = null))
+  }
+  return lastLoad.warnings
 }
 
 export function listNearbyWarnings(

@@ -1,5 +1,4 @@
 import type { Installation, InstallationInput } from '@southerly/core'
-import { lockForWatchWrite } from '../db/alert-matching'
 import {
   deleteInstallation,
   lockInstallation,
@@ -10,6 +9,7 @@ import { resumePushes } from '../db/outbox'
 import { deleteWatch, selectWatches } from '../db/watches'
 import { selectWorkerStatus } from '../db/worker-heartbeats'
 import type { InstallationScope } from './installation-scope'
+import { beginWatchWrite } from './watch-write'
 
 /** Stores the push token. Unexpired pushes that were waiting for a token become due. */
 export async function saveInstallation(
@@ -32,8 +32,7 @@ export async function removeInstallation({
   installIdHash,
   now,
 }: InstallationScope): Promise<void> {
-  await sql.begin(async (transaction) => {
-    await lockForWatchWrite(transaction)
+  await beginWatchWrite(sql, async (transaction) => {
     const installation = await lockInstallation(transaction, installIdHash)
     if (!installation) return
     for (const watch of await selectWatches(transaction, installation.id)) {

@@ -122,46 +122,58 @@ describe('a current location that moves', () => {
 })
 
 describe('a PUT that overlaps a poll with a new warning', () => {
-  async function waitForBlockedSessions(expectedCount) {
-    const countBlockedSessions = async () => {
+  async function waitForSessions(minCount, condition) {
+    const countSessions = async () => {
       const sessions = await database.sql`
-        select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`
+        select from pg_stat_activity where datname = current_database() and ${condition}`
       return sessions.count
     }
-    await expect.poll(countBlockedSessions, { timeout: 20_000 }).toBe(expectedCount)
+    await expect.poll(countSessions, { timeout: 20_000 }).toBeGreaterThanOrEqual(minCount)
   }
 
-  /** Pauses `startFirst` at its write to `table` until `startSecond` has started and is waiting too. */
-  async function runOverlapped(table, startFirst, startSecond) {
-    const operations = []
-    await database.sql.begin(async (transaction) => {
+  function waitForBlockedSessions(minCount) {
+    return waitForSessions(minCount, database.sql`wait_event_type = 'Lock'`)
+  }
+
+  /** Blocks writes to `table` until `startOperations` returns, then waits for the operations that it started. */
+  async function runWithBlockedTable(table, startOperations) {
+    const { operations } = await database.sql.begin(async (transaction) => {
       await transaction`lock table ${transaction(table)} in exclusive mode`
-      operations.push(startFirst())
-      await waitForBlockedSessions(1)
-      advanceMinutes(0.01)
-      operations.push(startSecond())
-      await waitForBlockedSessions(2)
+      return { operations: await startOperations() }
     })
     await Promise.all(operations)
   }
 
-  test('pushes once if the poll has already matched but not committed', async () => {
-    const phone = createPhone()
-    await phone.register()
+  test('alerts once if the poll has matched but not committed, with more PUTs than connections', async () => {
+    const phones = Array.from({ length: 15 }, () => createPhone())
+    await Promise.all(phones.map((phone) => phone.register()))
 
-    await runOverlapped('dataset_versions', harness.enqueueFire, () =>
-      phone.putWatch('home', getSavedAt()),
-    )
+    await runWithBlockedTable('dataset_versions', async () => {
+      const poll = harness.enqueueFire()
+      await waitForBlockedSessions(1)
+      advanceMinutes(0.01)
+      const puts = phones.map((phone) => phone.putWatch('home', getSavedAt()))
+      // A PUT rolls back when it finds the lock taken, and the read queues behind the other PUTs.
+      await waitForSessions(1, database.sql`query ilike 'rollback%'`)
+      await phones[0].listWatches()
+      return [poll, ...puts]
+    })
 
-    expect(await pollAndDeliver()).toHaveLength(1)
-    expect(await phone.listAlerts()).toHaveLength(1)
+    expect(await pollAndDeliver()).toHaveLength(phones.length)
+    for (const phone of phones) expect(await phone.listAlerts()).toHaveLength(1)
   })
 
-  test('pushes once if the PUT has started but not committed', async () => {
+  test('alerts once if the PUT has started but not committed', async () => {
     const phone = createPhone()
     await phone.register()
 
-    await runOverlapped('watches', () => phone.putWatch('home', getSavedAt()), harness.enqueueFire)
+    await runWithBlockedTable('watches', async () => {
+      const put = phone.putWatch('home', getSavedAt())
+      await waitForBlockedSessions(1)
+      const poll = harness.enqueueFire()
+      await waitForBlockedSessions(2)
+      return [put, poll]
+    })
 
     expect(await pollAndDeliver()).toHaveLength(1)
     expect(await phone.listAlerts()).toHaveLength(1)

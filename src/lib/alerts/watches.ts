@@ -1,7 +1,6 @@
 import { MAX_PLACE_COUNT, type Watch, type WatchInput } from '@southerly/core'
 import { ApiError } from '../api/errors'
 import { selectLastAlertTimes } from '../db/alert-history'
-import { lockForWatchWrite } from '../db/alert-matching'
 import { rearmWatches } from '../db/alert-pm25-state'
 import type { Transaction } from '../db/client'
 import {
@@ -24,6 +23,7 @@ import { loadActiveWarnings } from './active-warnings'
 import type { InstallationScope } from './installation-scope'
 import { MatchSet } from './match-set'
 import { findMissedWarnings } from './missed-warnings'
+import { beginWatchWrite } from './watch-write'
 
 /** A watch that moves further than this is re-armed for PM2.5. */
 const REARM_DISTANCE_KM = 10
@@ -94,9 +94,8 @@ export async function saveWatch(
   }
 
   const { timeZone } = findStateAndTimeZone(input)
-  const warningsOnArrival = await loadActiveWarnings(sql)
-  const watch = await sql.begin(async (transaction) => {
-    await lockForWatchWrite(transaction)
+  const warningsOnArrival = await sql.begin(loadActiveWarnings)
+  const watch = await beginWatchWrite(sql, async (transaction) => {
     const installation = await lockOrCreateInstallation(transaction, installIdHash, now)
     const fields = { ...settings, timeZone, installationId: installation.id }
     const watches = await selectWatches(transaction, installation.id)
@@ -121,8 +120,7 @@ export async function removeWatch(
   { sql, installIdHash, now }: InstallationScope,
   placeId: string,
 ): Promise<void> {
-  await sql.begin(async (transaction) => {
-    await lockForWatchWrite(transaction)
+  await beginWatchWrite(sql, async (transaction) => {
     const watch = await lockWatch(transaction, installIdHash, placeId)
     if (!watch) return
     await dropUnsentMatches(transaction, watch.installationId, watch.id)

@@ -1,4 +1,5 @@
 import type { Coordinates, WatchSettings } from '@southerly/core'
+import type { Fragment } from 'postgres'
 import type { Queryable, Transaction } from './client'
 
 const WATCH_BATCH_SIZE = 10_000
@@ -26,16 +27,23 @@ export async function lockForMatching(transaction: Transaction): Promise<void> {
   await transaction`select pg_advisory_xact_lock(hashtext('alert matching'))`
 }
 
-/** Takes the matching lock in shared mode. Every transaction that writes `watches` calls this first. */
-export async function lockForWatchWrite(transaction: Transaction): Promise<void> {
-  await transaction`set local idle_in_transaction_session_timeout = '10s'`
-  await transaction`select pg_advisory_xact_lock_shared(hashtext('alert matching'))`
+/** Takes the matching lock in shared mode until commit. Returns false if a poll holds it or is waiting for it. */
+export async function tryLockForWatchWrite(transaction: Transaction): Promise<boolean> {
+  const [{ isLocked }] = await transaction<{ isLocked: boolean }[]>`
+    select set_config('idle_in_transaction_session_timeout', '10s', true),
+      pg_try_advisory_xact_lock_shared(hashtext('alert matching')) as is_locked`
+  return isLocked
+}
+
+/** A text expression that differs between databases and after a restart, failover or restore. */
+function buildServerEpoch(sql: Queryable): Fragment {
+  return sql`concat_ws(' ', current_database(), pg_postmaster_start_time(), 'watches'::regclass::oid)`
 }
 
 /** Under `lockForMatching`, every revision up to the returned one is committed and no later one is assigned. */
 export async function selectWatchCursor(transaction: Transaction): Promise<WatchCursor> {
   const [cursor] = await transaction<WatchCursor[]>`
-    select pg_postmaster_start_time()::text || 'watches'::regclass::oid as server_epoch,
+    select ${buildServerEpoch(transaction)} as server_epoch,
       nextval('watch_revisions')::double precision as revision`
   return cursor
 }
@@ -56,6 +64,14 @@ export async function selectDeletedWatchIds(
   const rows = await sql<{ watchId: number }[]>`
     select watch_id from watch_tombstones where revision > ${afterRevision}`
   return rows.map(({ watchId }) => watchId)
+}
+
+/** Returns a value that changes whenever a poll commits a change to the fire events. */
+export async function selectFireEventsVersion(sql: Queryable): Promise<string> {
+  const [{ version }] = await sql<{ version: string }[]>`
+    select concat_ws(' ', ${buildServerEpoch(sql)}, max(version)) as version
+    from dataset_versions where dataset = 'fires'`
+  return version
 }
 
 export interface WarningVersion {

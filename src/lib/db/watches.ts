@@ -52,14 +52,14 @@ export async function selectWatchLabels(
     select id, place_id, name, time_zone from former_watches where installation_id = ${installationId}`
 }
 
-/** Requires `lockForWatchWrite`. Returns the new id. */
+/** Requires a transaction from `beginWatchWrite`. Returns the new id. */
 export async function insertWatch(transaction: Transaction, fields: WatchFields): Promise<number> {
   const [{ id }] = await transaction<{ id: number }[]>`
     insert into watches ${transaction(fields)} returning id`
   return id
 }
 
-/** Requires `lockForWatchWrite`. */
+/** Requires a transaction from `beginWatchWrite`. */
 export async function updateWatch(
   transaction: Transaction,
   id: number,
@@ -68,7 +68,7 @@ export async function updateWatch(
   await transaction`update watches set ${transaction(fields)}, revision = default where id = ${id}`
 }
 
-/** Requires `lockForWatchWrite`. Leaves a tombstone, and the label if the alert history needs it. */
+/** Requires a transaction from `beginWatchWrite`. Leaves a tombstone, and the label if the alert history needs it. */
 export async function deleteWatch(transaction: Transaction, id: number, now: Date): Promise<void> {
   await transaction`
     with deleted as (delete from watches where id = ${id} returning *),
