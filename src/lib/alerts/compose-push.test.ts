@@ -79,6 +79,10 @@ test('a fire Advice leads a smoke notice at Advice that covers the place', () =>
   expect(push.title).toBe('Advice: Place 1')
 })
 
+test('a smoke notice at Advice carries no warning level', () => {
+  expect(composeFrom([[buildFire({ kind: 'smokeNotice' }), 0]]).warningLevel).toBe('none')
+})
+
 test('an older emergency leads a newer reading', () => {
   const push = composeFrom([
     [buildFire({ warningLevel: 'emergency' }), 20],

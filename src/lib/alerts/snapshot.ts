@@ -37,7 +37,7 @@ export function createFireSnapshot(event: FireEvent): FireSnapshot {
 }
 
 /** Returns the level of a fire. A smoke notice issued at Advice has none, so it never outranks a fire warning. */
-function getFireLevel(snapshot: AlertSnapshot): WarningLevel {
+export function getFireLevel(snapshot: AlertSnapshot): WarningLevel {
   const isFire =
     snapshot.type === 'fire' && (snapshot.kind === 'warning' || snapshot.kind === 'incident')
   return isFire ? snapshot.warningLevel : 'none'

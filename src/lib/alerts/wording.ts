@@ -12,7 +12,7 @@ import {
 } from '@southerly/core'
 import { LRUCache } from 'lru-cache'
 import type { Match } from './matches'
-import type { FireSnapshot, Pm25Snapshot } from './snapshot'
+import { getFireLevel, type FireSnapshot, type Pm25Snapshot } from './snapshot'
 
 // These limits keep a payload well under the 4 kB that push services accept.
 const MAX_AGENCY_TEXT_BYTES = 160
@@ -67,7 +67,7 @@ function describeFire(fire: FireSnapshot, match: Match, places: string): AlertCo
   return {
     type: 'fire',
     eventId: fire.eventId,
-    warningLevel: fire.warningLevel,
+    warningLevel: getFireLevel(fire),
     title: `${getFireLabel(fire)}: ${places}`,
     body: joinSentences([
       truncateText(fire.action ?? ''),
