@@ -7,6 +7,7 @@ import { buildStandInProviders, startProviderServer } from './providers/server'
 import { ALL_STAND_INS } from './providers/stand-ins'
 import type { StandInRegistry } from './providers/types'
 import { seedSampleHistory } from './sample-history'
+import { startAlertHistorySeeder } from './sample-history/alerts'
 import { seedTasAirSamples } from './sample-history/tas-air'
 import { startDevWorker, type DevWorkerOptions } from './worker'
 
@@ -35,6 +36,7 @@ export async function startSampleData(
 
   await worker.waitForFirstPolls(sourceIds)
   await seedSampleHistory(sql, scenario.getNow())
+  cleanups.add(startAlertHistorySeeder(sql, scenario.getNow))
   return `${providerServer.url}/control`
 }
 

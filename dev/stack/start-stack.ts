@@ -8,6 +8,7 @@ import { Scenario } from '../providers/scenario'
 import { buildStandInProviders, startProviderServer } from '../providers/server'
 import { ALL_STAND_INS } from '../providers/stand-ins'
 import { seedSampleHistory } from '../sample-history'
+import { startAlertHistorySeeder } from '../sample-history/alerts'
 import { seedTasAirSamples } from '../sample-history/tas-air'
 import { startDevWorker, type DevWorker } from '../worker'
 
@@ -16,7 +17,7 @@ export interface StackOptions {
   sourceIds?: string[]
   /** The stand-ins' state at the first poll. Defaults to the sample data. */
   scenario?: Scenario
-  /** Whether to add eight days of past readings and forecasts. Defaults to false. */
+  /** Whether to add past readings, forecasts and alerts. Defaults to false. */
   hasSampleHistory?: boolean
   /** Caps the timeout of provider requests, for tests of the `hang` fault. */
   providerTimeoutMs?: number
@@ -66,7 +67,10 @@ export function startStack({
     cleanups.add(() => api.stop())
 
     await worker.waitForFirstPolls(sourceIds)
-    if (hasSampleHistory) await seedSampleHistory(sql, scenario.getNow())
+    if (hasSampleHistory) {
+      await seedSampleHistory(sql, scenario.getNow())
+      cleanups.add(startAlertHistorySeeder(sql, scenario.getNow))
+    }
 
     return {
       apiUrl: api.url,
