@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto'
 import { FORECAST_HOUR_COUNT, HOUR_MS, floorToHour, type MapForecast } from '@southerly/core'
+import pLimit from 'p-limit'
 import { ApiError } from '../api/errors'
+import type { ForecastGrid } from '../forecast/grid'
 import type { HeldForecast } from '../forecast/held-forecasts'
 import type { ImageParams } from './query-schemas'
 import { getImageBounds, renderForecastImage } from './render-forecast'
@@ -8,8 +10,29 @@ import { getImageBounds, renderForecastImage } from './render-forecast'
 /** A day more than the slider spans, so that a cached list still fills it as it ages. */
 const LISTED_HOUR_COUNT = FORECAST_HOUR_COUNT + 24
 
+interface RenderedImage {
+  bytes: Buffer<ArrayBuffer>
+  etag: string
+}
+
 /** Keyed by an hour's cells, so the images of a replaced run are collected with it. */
-const renderedImages = new WeakMap<Int32Array, { bytes: Uint8Array<ArrayBuffer>; etag: string }>()
+const renderedImages = new WeakMap<Int32Array, Promise<RenderedImage>>()
+
+/** After a new run, images render one at a time, and other requests are served between them. */
+const queueRender = pLimit(1)
+
+function getImage(grid: ForecastGrid, cells: Int32Array): Promise<RenderedImage> {
+  let image = renderedImages.get(cells)
+  if (!image) {
+    image = queueRender(async () => {
+      const bytes = await renderForecastImage(grid, cells)
+      return { bytes, etag: `"${hash('sha1', bytes, 'base64url')}"` }
+    })
+    renderedImages.set(cells, image)
+    image.catch(() => renderedImages.delete(cells))
+  }
+  return image
+}
 
 /** Formats as YYYYMMDDHHMM in UTC. */
 function formatPathTime(instant: Date | number): string {
@@ -35,12 +58,12 @@ export function describeForecastImages(
 }
 
 /** Throws a 404 unless `params` name an hour of an available model's held run. */
-export function createImageResponse(
+export async function createImageResponse(
   request: Request,
   forecasts: HeldForecast[],
   { model, run, file }: ImageParams,
   cacheControl: string,
-): Response {
+): Promise<Response> {
   const grid = forecasts.find(
     (held) => held.model === model && held.runAt !== null && formatPathTime(held.runAt) === run,
   )?.grid
@@ -49,12 +72,7 @@ export function createImageResponse(
   if (!grid || !cells)
     throw new ApiError(404, 'not_found', `No image ${file} is held for run ${run} of ${model}`)
 
-  let image = renderedImages.get(cells)
-  if (!image) {
-    const bytes = new Uint8Array(renderForecastImage(grid, cells))
-    image = { bytes, etag: `"${hash('sha1', bytes, 'base64url')}"` }
-    renderedImages.set(cells, image)
-  }
+  const image = await getImage(grid, cells)
   const headers = { 'Cache-Control': cacheControl, ETag: image.etag }
   return request.headers.get('If-None-Match')?.includes(image.etag)
     ? new Response(null, { status: 304, headers })

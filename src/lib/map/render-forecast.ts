@@ -1,3 +1,4 @@
+import { once } from 'node:events'
 import { constants as zlibConstants } from 'node:zlib'
 import {
   CATEGORIES,
@@ -15,9 +16,13 @@ import { findCellIndex, readCell, type ForecastGrid, type GridAxis } from '../fo
 const PIXEL_DEGREES = 0.05
 /** Rows cannot align with cells in Mercator. This height puts a cell's edge within 1.2 km of its latitude. */
 const IMAGE_HEIGHT = 2048
-const BYTES_PER_PIXEL = 4
-/** The PNG filter that turns a repeated row into zeros. */
-const UP_FILTER_TYPE = 2
+
+/** Filter 2 (Up) turns a repeated row into zeros. The encoder's own strategy misses repeated pixels. */
+const ENCODER_OPTIONS = {
+  filterType: 2,
+  deflateLevel: 6,
+  deflateStrategy: zlibConstants.Z_DEFAULT_STRATEGY,
+}
 
 /** The opacity is part of the image, because Android ignores that of an overlay. */
 const CATEGORY_ALPHAS: Record<Category, string> = {
@@ -28,8 +33,9 @@ const CATEGORY_ALPHAS: Record<Category, string> = {
   extremelyPoor: '80',
 }
 
-function createPixel(rgbaHex: string): Buffer {
-  return Buffer.from(rgbaHex.slice(1), 'hex')
+/** Packs the four bytes of a #rrggbbaa colour in the platform's byte order. */
+function createPixel(rgbaHex: string): number {
+  return new Uint32Array(Uint8Array.from(Buffer.from(rgbaHex.slice(1), 'hex')).buffer)[0]
 }
 
 const CATEGORY_PIXELS = CATEGORIES.map((category) =>
@@ -38,7 +44,7 @@ const CATEGORY_PIXELS = CATEGORIES.map((category) =>
 /** Grey, so that a cell without a value does not look like clean air. */
 const MISSING_PIXEL = createPixel('#b0a39670')
 
-function getPixel(pm25: number | null): Buffer {
+function getPixel(pm25: number | null): number {
   if (pm25 === null) return MISSING_PIXEL
   return CATEGORY_PIXELS[CATEGORIES.indexOf(getCategory(pm25))]
 }
@@ -55,15 +61,18 @@ export function getImageBounds({ latAxis, lonAxis }: ForecastGrid): Bounds {
 }
 
 /** Renders one hour of `grid` as a PNG in Web Mercator. A pixel shows the cell that its centre lies in. */
-export function renderForecastImage(grid: ForecastGrid, cells: Int32Array): Buffer {
+export async function renderForecastImage(
+  grid: ForecastGrid,
+  cells: Int32Array,
+): Promise<Buffer<ArrayBuffer>> {
   const [, south, , north] = getImageBounds(grid)
   const [top, bottom] = [projectLat(north), projectLat(south)]
   const cellWidth = Math.max(1, Math.round(grid.lonAxis.step / PIXEL_DEGREES))
   const width = cellWidth * grid.lonAxis.count
 
-  const image = new PNG({ width, height: IMAGE_HEIGHT })
-  const cellByteCount = cellWidth * BYTES_PER_PIXEL
-  const rowBytes = Buffer.alloc(width * BYTES_PER_PIXEL)
+  const image = new PNG({ width, height: IMAGE_HEIGHT, ...ENCODER_OPTIONS })
+  const rowPixels = new Uint32Array(width)
+  const rowBytes = Buffer.from(rowPixels.buffer)
   let paintedRowStart: number | null = null
   for (let y = 0; y < IMAGE_HEIGHT; y++) {
     const lat = unprojectLat(top + ((y + 0.5) / IMAGE_HEIGHT) * (bottom - top))
@@ -71,14 +80,15 @@ export function renderForecastImage(grid: ForecastGrid, cells: Int32Array): Buff
     if (rowStart !== null && rowStart !== paintedRowStart) {
       for (let column = 0; column < grid.lonAxis.count; column++) {
         const pixel = getPixel(readCell(cells, rowStart + column))
-        rowBytes.fill(pixel, column * cellByteCount, (column + 1) * cellByteCount)
+        rowPixels.fill(pixel, column * cellWidth, (column + 1) * cellWidth)
       }
       paintedRowStart = rowStart
     }
     rowBytes.copy(image.data, y * rowBytes.length)
   }
-  return PNG.sync.write(image, {
-    filterType: UP_FILTER_TYPE,
-    deflateStrategy: zlibConstants.Z_RLE,
-  })
+
+  const chunks: Buffer[] = []
+  image.on('data', (chunk: Buffer) => chunks.push(chunk))
+  await once(image.pack(), 'end')
+  return Buffer.concat(chunks)
 }
