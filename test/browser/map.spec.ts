@@ -121,12 +121,7 @@ test('a cluster zooms in to its members', async ({ app, page, fixtureApi }) => {
   await expect(getMarker(page, /^Duncraig/)).toBeInViewport()
 })
 
-test("the locate button goes to the phone's position", async ({
-  app,
-  page,
-  context,
-  fixtureApi,
-}) => {
+test("the locate button goes to the phone's position", async ({ app, context, fixtureApi }) => {
   await context.grantPermissions(['geolocation'])
   await context.setGeolocation({ latitude: -36.85, longitude: 174.76 })
   await openMundaringMap(app, fixtureApi)

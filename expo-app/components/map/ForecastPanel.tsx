@@ -19,6 +19,7 @@ import { AppText } from '../AppText'
 import { Chip } from '../Chip'
 import { IconButton } from '../IconButton'
 import { ForecastScale } from './ForecastScale'
+import { MapNotice } from './MapNotice'
 
 interface ForecastPanelProps {
   forecast: ForecastLayer
@@ -28,7 +29,7 @@ interface ForecastPanelProps {
 
 /** The hour and model controls. They sit below the map, so they cover neither data nor its provider's logo. */
 export function ForecastPanel({ forecast, time, onChange }: ForecastPanelProps): ReactNode {
-  const { model, hourOffset, validAt, isLoading } = forecast
+  const { model, hourOffset, validAt, isLoading, problem } = forecast
   const { isPlaying, togglePlayback, seekHour } = usePlayback(forecast, (nextHourOffset) =>
     onChange({ validAtMs: floorToHour(time.now).getTime() + nextHourOffset * HOUR_MS }),
   )
@@ -41,6 +42,11 @@ export function ForecastPanel({ forecast, time, onChange }: ForecastPanelProps):
       style={styles.panel}
       contentContainerStyle={styles.content}
     >
+      {problem !== null && (
+        <View style={styles.problem}>
+          <MapNotice isAlert icon="alert-circle" text={problem} />
+        </View>
+      )}
       <View style={styles.timeRow}>
         <View accessible style={styles.time}>
           <AppText variant="heading" style={styles.clock}>
@@ -117,6 +123,7 @@ export function ForecastPanel({ forecast, time, onChange }: ForecastPanelProps):
 const styles = StyleSheet.create({
   panel: { flexGrow: 0, maxHeight: '45%', backgroundColor: COLORS.card },
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  problem: { marginBottom: SPACING.xs },
   timeRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
   time: { flex: 1 },
   clock: { fontVariant: ['tabular-nums'] },

@@ -72,6 +72,6 @@ export function MapCanvas({
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1 },
+  canvas: { flex: 1, overflow: 'hidden' },
   header: { pointerEvents: 'box-none' },
 })

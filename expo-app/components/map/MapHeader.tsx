@@ -3,7 +3,6 @@ import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { SPACING } from '@/constants/theme'
 import { WORDING } from '@/constants/wording'
-import type { ForecastLayer } from '@/lib/map/hooks/useForecastLayer'
 import type { MapFeaturesState } from '@/lib/map/hooks/useMapFeatures'
 import { MAP_LAYERS, countLayer, type LayerCount, type MapLayer } from '@/lib/map/layers'
 import type { MapView } from '@/lib/map/saved-view'
@@ -19,8 +18,8 @@ interface MapHeaderProps {
   view: MapView
   state: MapFeaturesState
   time: TimeContext
-  /** Null in the list, which has no forecast layer. */
-  forecast: ForecastLayer | null
+  /** False in the list. */
+  hasForecastLayer: boolean
   onLayersChange(layers: MapLayer[]): void
 }
 
@@ -29,16 +28,17 @@ export function MapHeader({
   view,
   state,
   time,
-  forecast,
+  hasForecastLayer,
   onLayersChange,
 }: MapHeaderProps): ReactNode {
   const { layers, viewport } = view
   const { coveringData, failure } = state
   const hasFailed = coveringData === null && failure !== null
+  // The offline banner dates every layer, and a line for each would cover the map.
+  const reportedLayers = failure === null ? layers : []
   const problems = [
     ...(hasFailed ? ['Fire and air data unavailable for this area'] : []),
-    ...describeSourceProblems(coveringData?.sources ?? [], layers, time),
-    ...(forecast?.problem ? [forecast.problem] : []),
+    ...describeSourceProblems(coveringData?.sources ?? [], reportedLayers, time),
   ]
 
   function getCount(layer: MapLayer): LayerCount | null {
@@ -61,7 +61,7 @@ export function MapHeader({
         style={styles.pillScroller}
         contentContainerStyle={styles.pills}
       >
-        {MAP_LAYERS.filter((layer) => layer !== 'forecast' || forecast !== null).map((layer) => (
+        {MAP_LAYERS.filter((layer) => layer !== 'forecast' || hasForecastLayer).map((layer) => (
           <LayerPill
             key={layer}
             layer={layer}

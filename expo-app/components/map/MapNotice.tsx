@@ -9,6 +9,7 @@ const MAX_FONT_SCALE = 1.4
 
 interface MapNoticeProps {
   icon: IconName
+  /** Text of several lines is set smaller. */
   text: string
   /** An alert is light on the dark map, and screen readers announce it. */
   isAlert?: boolean
@@ -25,7 +26,7 @@ export function MapNotice({ icon, text, isAlert = false }: MapNoticeProps): Reac
     >
       <Icon name={icon} size={16} color={color} />
       <AppText
-        variant="detail"
+        variant={text.includes('\n') ? 'caption' : 'detail'}
         color={color}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.text}

@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query'
+import { QueryClientProvider, onlineManager } from '@tanstack/react-query'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { GoogleMapSurface } from '@/device/map/GoogleMapSurface'
 import { createQueryClient } from '@/lib/api/queries'
@@ -108,13 +108,9 @@ test('prefetches the neighbouring hours', async () => {
 
   await moveSlider(20)
 
-  expect(sendRequest.mock.calls.map(([{ url }]) => url.split('/').at(-1)).sort()).toEqual([
-    '19.png',
-    '20.png',
-    '21.png',
-    '22.png',
-    '23.png',
-  ])
+  expect(sendRequest.mock.calls.map(([{ url }]) => url.split('/').at(-1)).sort()).toEqual(
+    [19, 20, 21, 22, 23, 24, 25, 26].map((hour) => `${hour}.png`),
+  )
 })
 
 test('downloads an hour only once', async () => {
@@ -135,6 +131,19 @@ test("an hour that fails to load removes the previous hour's image and says so",
 
   expect(screen.UNSAFE_queryAllByType('Overlay')).toHaveLength(0)
   expect(screen.getByText('The forecast for this hour could not be loaded')).toBeOnTheScreen()
+})
+
+test('a failed hour loads when the connection returns', async () => {
+  const sendRequest = await renderWithSurface(<MapScreen />, GoogleMapSurface)
+  act(() => onlineManager.setOnline(false))
+  sendRequest.mockRejectedValueOnce(new Error('Network error'))
+  await moveSlider(20)
+  expect(screen.UNSAFE_queryAllByType('Overlay')).toHaveLength(0)
+
+  act(() => onlineManager.setOnline(true))
+  await advanceTime()
+
+  expect(screen.UNSAFE_getByType('Overlay').props.image.uri).toMatch(/20\.png$/)
 })
 
 test('playback stops at 48 h', async () => {

@@ -36,7 +36,7 @@ export function MapScreen(): ReactNode {
       view={view}
       state={state}
       time={time}
-      forecast={navigation.isListShown ? null : forecast}
+      hasForecastLayer={!navigation.isListShown}
       onLayersChange={(layers) => updateView({ layers })}
     />
   )

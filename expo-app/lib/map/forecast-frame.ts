@@ -14,7 +14,7 @@ import {
 import type { MapView } from './saved-view'
 
 /** More hours ahead than behind, because playback and the clock both move forwards. */
-const PREFETCH_HOUR_OFFSETS = [1, -1, 2, 3]
+const PREFETCH_HOUR_OFFSETS = [1, -1, 2, 3, 4, 5, 6]
 
 export interface ImageSource {
   imagePath: string

@@ -41,7 +41,10 @@ function createImageQuery(
       const uri = findCachedImage(files, imagePath)
       return uri === null ? undefined : { uri, bounds }
     },
-    staleTime: 'static',
+    // An image never changes, so only a failed one is requested again.
+    staleTime: Infinity,
+    refetchOnReconnect: true,
+    refetchOnWindowFocus: true,
     // The file is the cache. A URI kept in memory could outlive it.
     gcTime: 0,
     refetchInterval: (query) => query.state.status === 'error' && MINUTE_MS,
