@@ -102,3 +102,20 @@ test('returning to the app refreshes the cards', async ({ app, page, fixtureApi 
 
   await expect(card).toContainText('Duncraig')
 })
+
+test('a card keeps its cached data when its radius changes offline', async ({
+  app,
+  page,
+  fixtureApi,
+}) => {
+  const card = await loadMundaringOnce(app, fixtureApi)
+  await app.disconnectNetwork()
+  await app.relaunch('/place/mundaring/notifications')
+  const radiusChip = page.getByRole('radio', { name: '100 km' })
+  await radiusChip.click()
+  await expect(radiusChip).toBeChecked()
+
+  await app.relaunch()
+
+  await expect(card).toContainText(/PM2\.5 at Caversham.*within 25 km/)
+})
