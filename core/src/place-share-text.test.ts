@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { NOW, buildNearbyMonitor, buildSourceHealth } from '../test/builders'
-import { buildPlaceShareText } from './place-share-text'
+import { formatPlaceShareText } from './place-share-text'
 import { HOUR_MS, floorToHour } from './time'
 
 const SOURCES = [
@@ -37,7 +37,7 @@ function buildText({ monitor = {}, fires = {}, sources = SOURCES, now = NOW } = 
     },
   }
   const fetchedAt = NOW.toISOString()
-  return buildPlaceShareText({ placeName: 'Katoomba', conditions, fetchedAt, sources, now })
+  return formatPlaceShareText({ placeName: 'Katoomba', conditions, fetchedAt, sources, now })
 }
 
 function buildTextFromOldCache() {

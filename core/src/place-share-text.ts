@@ -59,7 +59,7 @@ function joinSentences(sentences: string[]): string {
 }
 
 /** Writes a place's conditions as a plain-text message. A fire warning comes before the air. */
-export function buildPlaceShareText({
+export function formatPlaceShareText({
   placeName,
   conditions,
   fetchedAt,
@@ -84,6 +84,6 @@ export function buildPlaceShareText({
     `${describePeaks(summary.forecasts)}. Research forecasts of total PM2.5, not official.`,
     '',
     `Sources: ${listCredits(summary, fireSources, sources).join('; ')}.`,
-    `Shared from Southerly. ${DISCLAIMER} ${EMERGENCY_LINE}`,
+    `Via Southerly. ${DISCLAIMER} ${EMERGENCY_LINE}`,
   ].join('\n')
 }

@@ -5,7 +5,7 @@ import {
 } from './forecast-summary'
 import { formatCount, formatList } from './format'
 import { MODEL_LABELS } from './labels'
-import { HOUR_MS, formatLocalTime, type TimeContext } from './time'
+import { HOUR_MS, floorToHour, formatLocalTime, type TimeContext } from './time'
 
 /** Consecutive hours with the same `aboveCount` and `modelCount`. */
 export interface ThresholdSpan {
@@ -30,7 +30,7 @@ export function findThresholdSpans(
     const modelsAbove = forecasts.filter(({ hours }) => (hours[index].pm25 ?? 0) > threshold)
     if (modelsAbove.length === 0) continue
 
-    const startAt = modelsAbove[0].hours[index].validAt
+    const startAt = floorToHour(modelsAbove[0].hours[index].validAt)
     const span: ThresholdSpan = {
       startAt,
       endAt: new Date(startAt.getTime() + HOUR_MS),

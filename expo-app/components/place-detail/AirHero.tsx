@@ -33,7 +33,7 @@ function HeroReading({
     <>
       <View style={styles.topRow}>
         <AppText variant="heading" style={styles.title}>
-          Air now
+          {isStale ? 'Last reading' : 'Air now'}
         </AppText>
         <FreshnessPill label={age} isStale={isStale} />
       </View>

@@ -29,7 +29,9 @@ export function FireBanner({ placeId, conditions, time }: FireBannerProps): Reac
     <Touchable
       accessibilityLabel={describeFires(fires).join('. ')}
       accessibilityHint="Opens the fires list"
-      onPress={() => router.navigate({ pathname: '/fires', params: { placeId } })}
+      onPress={() =>
+        router.navigate({ pathname: '/fires', params: { placeId, radiusKm: conditions.radiusKm } })
+      }
     >
       <Card style={[styles.banner, { borderColor }]}>
         <View style={styles.overview}>

@@ -1,4 +1,4 @@
-import { DAY_MS, buildPlaceShareText, type Conditions, type Place } from '@southerly/core'
+import { DAY_MS, formatPlaceShareText, type Conditions, type Place } from '@southerly/core'
 import type { ReactNode } from 'react'
 import { SOURCES_RESOURCE } from '@/lib/api/resources'
 import { useResource, type ResourceState } from '@/lib/hooks/useResource'
@@ -20,7 +20,7 @@ export function PlaceShareButton({ place, state }: PlaceShareButtonProps): React
   return (
     <ShareButton
       getText={() =>
-        buildPlaceShareText({
+        formatPlaceShareText({
           placeName: place.name,
           conditions,
           fetchedAt,

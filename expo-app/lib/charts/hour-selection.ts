@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics'
 import { useState } from 'react'
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler'
+import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler'
 
 const TOUCH_SLOP = 8
 const LONG_PRESS_MS = 250
@@ -36,17 +36,11 @@ export function createSelectionGesture(
     else selectHour({ x })
   }
 
+  const createPan = (): PanGesture =>
+    Gesture.Pan().runOnJS(true).onStart(selectHour).onUpdate(selectHour)
   return Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
-      .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP])
-      .onUpdate(selectHour),
-    Gesture.Pan()
-      .runOnJS(true)
-      .activateAfterLongPress(LONG_PRESS_MS)
-      .onStart(selectHour)
-      .onUpdate(selectHour),
+    createPan().activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP]).failOffsetY([-TOUCH_SLOP, TOUCH_SLOP]),
+    createPan().activateAfterLongPress(LONG_PRESS_MS),
     Gesture.Tap().runOnJS(true).maxDistance(TOUCH_SLOP).onStart(toggleHour),
   )
 }
