@@ -35,7 +35,7 @@ export function projectLat(lat: number): number {
   return 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI)
 }
 
-export function unprojectLon(x: number): number {
+function unprojectLon(x: number): number {
   return (x - 0.5) * 360
 }
 
