@@ -19,7 +19,7 @@ const SIZES: { label: string; detail: string; shape: ViewStyle }[] = [
   },
   {
     label: 'Large',
-    detail: 'Adds nearby fire counts and a chart of the last 12 hours',
+    detail: 'Adds nearby fire counts and a chart of the last 12 hours of readings',
     shape: { height: 28 },
   },
 ]
@@ -60,11 +60,19 @@ export function WidgetHelp(): ReactNode {
       <RowGroup title="What to expect">
         <Row
           label="Updates"
-          detail="A widget updates when you open Southerly, and in the background when the phone allows it. An old reading turns grey and reads “stale”."
+          detail="A widget updates when you open Southerly, and in the background when the phone allows it. It can be hours behind, so check the time on it."
+        />
+        <Row
+          label="Old data"
+          detail="A reading turns grey and reads “stale” after 3 hours, and is hidden after 24. Fire data reads “unavailable” after about 2 hours without an update."
+        />
+        <Row
+          label="Current location"
+          detail="The widget shows where you were when you last opened Southerly."
         />
         <Row
           label={WORDING.placeRemoved}
-          detail="The widget’s place was deleted. Edit the widget to choose another."
+          detail="The widget’s place was deleted. Touch and hold the widget to choose another, or remove it and add it again."
         />
       </RowGroup>
     </ScreenScrollView>
