@@ -2,6 +2,7 @@
 import '@expo/metro-runtime'
 import { Root } from '@southerly/app/Root'
 import { registerRootComponent } from 'expo'
+import './browser.css'
 import { PhoneFrame } from './PhoneFrame'
 import { createBrowserServices } from './services'
 import { remeasureSlidersOnPress } from './slider-position'

@@ -1,4 +1,4 @@
-import { DarkTheme, Stack, ThemeProvider, type ErrorBoundaryProps, type Theme } from 'expo-router'
+import { Stack, ThemeProvider, type ErrorBoundaryProps, type Theme } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -10,7 +10,13 @@ import { ClockProvider } from '@/lib/contexts/ClockContext'
 import { QueryProvider } from '@/lib/contexts/QueryProvider'
 
 const NAVIGATION_THEME: Theme = {
-  ...DarkTheme,
+  dark: true,
+  fonts: {
+    regular: { fontFamily: 'System', fontWeight: '400' },
+    medium: { fontFamily: 'System', fontWeight: '500' },
+    bold: { fontFamily: 'System', fontWeight: '600' },
+    heavy: { fontFamily: 'System', fontWeight: '700' },
+  },
   colors: {
     primary: COLORS.accent,
     background: COLORS.background,

@@ -18,7 +18,7 @@ export default function WelcomeRoute(): ReactNode {
     const isSaved = await saveUserData((userData) => ({ ...userData, hasAcceptedNotice: true }))
     if (!isSaved) return
     if (hasLocation) router.replace('/')
-    else router.replace('/(tabs)/(home)/search', { withAnchor: true })
+    else router.replace('/(tabs)/(default)/search', { withAnchor: true })
   }
 
   if (hasReadNotice) return <LocationStep onFinish={finishFirstRun} />

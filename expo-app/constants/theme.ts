@@ -33,7 +33,7 @@ export const CORNER_RADII = { badge: 4, tile: 10, card: 12, pill: 999 } as const
 export const MIN_TOUCH_SIZE = 44
 
 export const TEXT_STYLES = {
-  hero: { fontSize: 76, lineHeight: 86, fontWeight: '200', letterSpacing: -1 },
+  hero: { fontSize: 76, lineHeight: 86, fontWeight: '300', letterSpacing: -1 },
   largeTitle: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
   title: { fontSize: 21, lineHeight: 27, fontWeight: '700' },
   heading: { fontSize: 16, lineHeight: 22, fontWeight: '600' },

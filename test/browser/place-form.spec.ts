@@ -221,7 +221,7 @@ test('deleting from an edited form returns to Places', async ({ app, page, fixtu
 })
 
 test('saving from a deep link lands on the tab’s first screen', async ({ app, fixtureApi }) => {
-  const path = '/(tabs)/(home)/place/new?name=Farm&lat=-31.9&lon=116.17'
+  const path = '/(tabs)/(default)/place/new?name=Farm&lat=-31.9&lon=116.17'
   await app.launch({ apiUrl: fixtureApi.url, places: [], path })
 
   await app.getButton('Save').click()

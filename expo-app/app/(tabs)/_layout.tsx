@@ -9,8 +9,9 @@ import { useUserData } from '@/lib/hooks/useUserData'
 
 const TAB_BAR_HEIGHT = 54
 
+/** A deep link to a shared route opens in the alphabetically first group, so Home's is `(default)`. */
 const TABS = [
-  { name: '(home)', title: 'Home', icon: 'home' },
+  { name: '(default)', title: 'Home', icon: 'home' },
   { name: '(map)', title: 'Map', icon: 'map' },
   { name: '(fires)', title: 'Fires', icon: 'flame' },
   { name: '(places)', title: 'Places', icon: 'bookmark' },

@@ -4,7 +4,7 @@ import { COLORS } from '@/constants/theme'
 
 /** Each tab has its own stack. The detail routes in this directory can be pushed onto any of them. */
 export const unstable_settings = {
-  home: { anchor: 'index' },
+  default: { anchor: 'index' },
   map: { anchor: 'map' },
   fires: { anchor: 'fires' },
   places: { anchor: 'places' },
