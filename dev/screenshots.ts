@@ -2,7 +2,6 @@ import path from 'node:path'
 import { runCommand } from '../scripts/run-command'
 import { runWithSampleApp } from './browser/sample-app'
 import { SCREEN_PLACES, listScreens, openScreen } from './browser/screens'
-import { seedAlertHistory } from './sample-history/alerts'
 
 const DEVICE_SCALE_FACTOR = 2
 
@@ -15,7 +14,6 @@ await runCommand(() =>
   runWithSampleApp(async ({ stack, launchApp }) => {
     const app = await launchApp(SCREEN_PLACES, DEVICE_SCALE_FACTOR)
     for (const screen of await listScreens(stack.apiUrl)) {
-      await seedAlertHistory(stack.sql, new Date())
       await openScreen(app, screen)
       await app.page.waitForTimeout(SETTLE_DELAY_MS)
       const outputPath = path.join(outputDirectory, `${screen.name}.png`)

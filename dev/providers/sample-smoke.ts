@@ -9,7 +9,7 @@ interface Plume {
   periodHours: number
 }
 
-/** Made-up plumes that drift from the sample fires over Sydney, Perth, Melbourne and Darwin. */
+/** Made-up plumes that drift from the sample fires over four capitals, the Tasman Sea and the Tanami. */
 const PLUMES: Plume[] = [
   {
     origin: { lat: -33.65, lon: 150.3 },
@@ -39,6 +39,20 @@ const PLUMES: Plume[] = [
     widthDegrees: 0.7,
     periodHours: 37,
   },
+  {
+    origin: { lat: -38.2, lon: 150.5 },
+    destination: { lat: -39.5, lon: 154 },
+    peakPm25: 130,
+    widthDegrees: 1.3,
+    periodHours: 47,
+  },
+  {
+    origin: { lat: -18.5, lon: 131.5 },
+    destination: { lat: -20, lon: 136 },
+    peakPm25: 110,
+    widthDegrees: 1.6,
+    periodHours: 53,
+  },
 ]
 
 /** Plumes contribute nothing beyond this many widths from their centre. */
@@ -55,7 +69,7 @@ export function computeSamplePm25({ lat, lon }: Coordinates, instant: Date): num
     const progress = (1 + Math.sin(phase)) / 2
     const latOffset = lat - (origin.lat + progress * (destination.lat - origin.lat))
     const lonOffset = lon - (origin.lon + progress * (destination.lon - origin.lon))
-    const intensity = 0.8 + 0.2 * Math.cos(phase * 2.3)
+    const intensity = 0.6 + 0.45 * Math.cos(phase * 0.9)
     pm25 +=
       peakPm25 * intensity * Math.exp(-(latOffset ** 2 + lonOffset ** 2) / (2 * widthDegrees ** 2))
   }
