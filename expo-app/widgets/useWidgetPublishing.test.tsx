@@ -34,10 +34,10 @@ function renamePlace(name) {
   )
 }
 
-function fetchReading(pm25) {
+function fetchReading(pm25, radiusKm = 25) {
   phone.serveReading(pm25)
   return queryClient.fetchQuery(
-    createResourceQuery(phone.runtime.api, createConditionsResource(KATOOMBA, 25)),
+    createResourceQuery(phone.runtime.api, createConditionsResource(KATOOMBA, radiusKm)),
   )
 }
 
@@ -57,6 +57,12 @@ test('several changes share one write and one reload', async () => {
   jest.advanceTimersByTime(PUBLISH_DELAY_MS)
   expect(phone.widgetHost.writeSnapshotText).toHaveBeenCalledTimes(1)
   expect(phone.widgetHost.reloadWidgets).toHaveBeenCalledTimes(1)
+})
+
+test('concurrent responses in the background share one write', async () => {
+  AppState.currentState = 'background'
+  await Promise.all([fetchReading(150, 25), fetchReading(150, 50)])
+  expect(phone.widgetHost.writeSnapshotText).toHaveBeenCalledTimes(1)
 })
 
 describe('after the first write', () => {
