@@ -34,7 +34,12 @@ function TextElement({ text, maxLines, style = {} }: TextWidgetProps): ReactNode
   const truncationStyle: CSSProperties =
     maxLines === 1
       ? { whiteSpace: 'nowrap', textOverflow: 'ellipsis' }
-      : { display: '-webkit-box', WebkitBoxOrient: 'vertical', WebkitLineClamp: maxLines }
+      : {
+          whiteSpace: 'pre-line',
+          display: '-webkit-box',
+          WebkitBoxOrient: 'vertical',
+          WebkitLineClamp: maxLines,
+        }
   return (
     <div style={{ ...convertBoxStyle(style), lineHeight: LINE_HEIGHT }}>
       <div style={{ ...truncationStyle, overflow: 'hidden', marginBlock: FONT_PADDING }}>

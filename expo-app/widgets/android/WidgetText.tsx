@@ -7,7 +7,7 @@ const TEXT_STYLES = {
   longValue: { fontSize: 26, fontWeight: '300' },
   title: { fontSize: 15, fontWeight: '600' },
   heading: { fontSize: 13, fontWeight: '600' },
-  body: { fontSize: 14 },
+  body: { fontSize: 13 },
   label: { fontSize: 12, fontWeight: '600' },
   caption: { fontSize: 11 },
   footnote: { fontSize: 10 },
