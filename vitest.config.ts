@@ -11,7 +11,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{core,src,scripts,dev,bench}/**/*.test.{ts,tsx}'],
+          include: ['{core,src,scripts,dev,bench}/**/*.test.{ts,tsx}', 'test/native/*.test.ts'],
           exclude: ['dev/app/**', '**/node_modules/**'],
           testTimeout: 60_000,
         },

@@ -51,6 +51,7 @@ async function runServers(isLive: boolean, cleanups: CleanupStack): Promise<neve
 
   console.log(`\nSoutherly is running with ${isLive ? 'live' : 'sample'} data. Ctrl-C stops it.\n`)
   console.log(`  App           ${app.url}`)
+  console.log(`  Widgets       ${app.url}/dev/widgets`)
   if (controlUrl) console.log(`  Control page  ${controlUrl}`)
   console.log(`  API           ${api.url}\n`)
 

@@ -6,12 +6,17 @@ import './browser.css'
 import { PhoneFrame } from './PhoneFrame'
 import { createBrowserServices } from './services'
 import { remeasureSlidersOnPress } from './slider-position'
+import { WidgetPreviewPage } from './widgets/WidgetPreviewPage'
 
 const services = createBrowserServices()
 remeasureSlidersOnPress()
 
-registerRootComponent(() => (
-  <PhoneFrame>
-    <Root services={services} />
-  </PhoneFrame>
-))
+registerRootComponent(() =>
+  location.pathname === '/dev/widgets' ? (
+    <WidgetPreviewPage services={services} />
+  ) : (
+    <PhoneFrame>
+      <Root services={services} />
+    </PhoneFrame>
+  ),
+)

@@ -6,6 +6,7 @@ import { LeafletSurface } from './map/LeafletSurface'
 import { browserNotifications } from './notifications/service'
 import { createBrowserPushChannel } from './push-channel'
 import { DEV_SETTINGS } from './settings'
+import { browserWidgetHost } from './widgets/host'
 
 export function createBrowserServices(): Services {
   return {
@@ -13,6 +14,7 @@ export function createBrowserServices(): Services {
     keyValueStorage: AsyncStorage,
     cacheFiles: browserCacheFiles,
     pushChannel: createBrowserPushChannel(DEV_SETTINGS.pushUrl),
+    widgetHost: browserWidgetHost,
     notifications: browserNotifications,
     MapSurface: DEV_SETTINGS.hasMapsKey ? LeafletSurface : null,
     focusView: (view) => (view as unknown as HTMLElement).focus({ preventScroll: true }),

@@ -9,7 +9,7 @@ import { FatalErrorScreen } from './FatalErrorScreen'
 export function RuntimeLoader({
   onSettled,
   children,
-}: PropsWithChildren<{ onSettled(): void }>): ReactNode {
+}: PropsWithChildren<{ onSettled?(): void }>): ReactNode {
   const services = useServices()
   const [runtime, setRuntime] = useState<Runtime | null>(null)
   const [error, setError] = useState<unknown>(null)

@@ -19,7 +19,7 @@ export const COLORS = {
 
 export const WARNING_COLORS: Record<
   Exclude<WarningLevel, 'none'>,
-  { fill: string; text: string }
+  { fill: `#${string}`; text: `#${string}` }
 > = {
   advice: { fill: '#fbe032', text: COLORS.onLight },
   watchAndAct: { fill: '#ff7900', text: COLORS.onLight },

@@ -5,6 +5,7 @@ import type { Services } from '@/lib/services'
 import { createCacheFiles } from './cache-files'
 import { getMapSurface } from './map'
 import { createNotificationService } from './notifications'
+import { deviceWidgetHost } from './widget-host'
 
 export function createDeviceServices(): Services {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL
@@ -15,6 +16,7 @@ export function createDeviceServices(): Services {
     cacheFiles: createCacheFiles(),
     // PUSH CHANNEL: replace null with the operator's AppPushChannel. See docs/alerts.md.
     pushChannel: null,
+    widgetHost: deviceWidgetHost,
     notifications: createNotificationService(),
     MapSurface: getMapSurface(),
     focusView: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),

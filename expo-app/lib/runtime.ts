@@ -1,4 +1,5 @@
 import { Platform } from 'react-native'
+import { WIDGET_BINDINGS_DOCUMENT, type WidgetBindings } from '@/widgets/android/bindings'
 import { loadAlertState, type AlertState } from './alerts/alert-state'
 import { ApiClient } from './api/client'
 import { ResponseCache } from './api/response-cache'
@@ -16,6 +17,7 @@ export interface Runtime {
   userData: DocumentStore<UserData>
   syncState: DocumentStore<SyncState>
   alertState: DocumentStore<AlertState>
+  widgetBindings: DocumentStore<WidgetBindings>
   api: ApiClient
   syncEngine: SyncEngine
 }
@@ -40,9 +42,10 @@ async function createRuntime(services: DataServices): Promise<Runtime> {
   const cache = new ResponseCache(services.cacheFiles)
   const storage = addCacheEviction(services.keyValueStorage, cache)
   const userData = await loadDocumentStore(storage, USER_DATA_DOCUMENT)
-  const [syncState, alertState] = await Promise.all([
+  const [syncState, alertState, widgetBindings] = await Promise.all([
     loadDocumentStore(storage, SYNC_STATE_DOCUMENT),
     loadAlertState(storage, userData),
+    loadDocumentStore(storage, WIDGET_BINDINGS_DOCUMENT),
   ])
   const api = new ApiClient(services.apiUrl, () => userData.getState().installId, cache)
   const syncEngine = new SyncEngine({
@@ -52,7 +55,7 @@ async function createRuntime(services: DataServices): Promise<Runtime> {
     pushChannel: services.pushChannel,
     platform: Platform.OS,
   })
-  return { storage, userData, syncState, alertState, api, syncEngine }
+  return { storage, userData, syncState, alertState, widgetBindings, api, syncEngine }
 }
 
 const runtimes = new WeakMap<DataServices, Promise<Runtime>>()

@@ -1,5 +1,6 @@
 import type { AppPushChannel } from '@southerly/core'
 import type { View } from 'react-native'
+import type { WidgetHost } from '@/widgets/host'
 import type { NotificationService } from './alerts/notifications'
 import type { MapSurface } from './map/surface'
 
@@ -29,6 +30,7 @@ export interface DataServices {
   cacheFiles: CacheFiles
   /** Null if the build has none, in which case alerts reach only the in-app history. */
   pushChannel: AppPushChannel | null
+  widgetHost: WidgetHost
 }
 
 /** Everything platform-specific. The entry point passes an implementation to `Root`. */

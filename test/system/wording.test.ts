@@ -11,6 +11,7 @@ const WORDING_DIRECTORIES = [
   'expo-app/constants',
   'expo-app/device',
   'expo-app/lib',
+  'expo-app/widgets',
   'src/app',
   'src/lib/alerts',
 ]
