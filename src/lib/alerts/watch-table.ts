@@ -3,7 +3,7 @@ import type { MatchableWatch } from '../db/alert-matching'
 
 const FIELD_COUNT = 8
 
-/** A list of watches packed into one typed array. A million objects would cost four times the memory. */
+/** A list of watches packed into one typed array. A million objects would cost far more memory and cache misses. */
 export class WatchTable {
   length = 0
   private values: Float64Array

@@ -14,7 +14,7 @@ export interface MatchColumns {
   distancesMetres: number[]
 }
 
-export interface NewOutboxRow extends MatchColumns {
+export interface NewOutboxRow extends Record<keyof MatchColumns, Int32Array> {
   installationId: number
   priority: number
 }
