@@ -3,7 +3,8 @@ import { Platform } from 'react-native'
 import { createNotificationService } from './notifications'
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  PermissionStatus: { GRANTED: 'granted' },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -49,9 +50,10 @@ afterEach(() => {
 })
 
 test.each([
-  [{ granted: true, canAskAgain: true }, 'granted'],
-  [{ granted: false, canAskAgain: true }, 'prompt'],
-  [{ granted: false, canAskAgain: false }, 'denied'],
+  [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
+  [{ status: 'undetermined', granted: false, canAskAgain: true }, 'prompt'],
+  [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+  [{ status: 'denied', granted: true, canAskAgain: true }, 'denied'],
 ])('the status %j is the permission %s', async (status, expected) => {
   Notifications.getPermissionsAsync.mockResolvedValue(status)
   expect(await createNotificationService().getPermission()).toBe(expected)
@@ -60,9 +62,25 @@ test.each([
 test('Android has its channel before the permission is requested', async () => {
   jest.replaceProperty(Platform, 'OS', 'android')
   Notifications.requestPermissionsAsync.mockImplementation(async () => ({
-    granted: Notifications.setNotificationChannelAsync.mock.calls.length > 0,
+    status: Notifications.setNotificationChannelAsync.mock.calls.length > 0 ? 'granted' : 'denied',
   }))
   expect(await createNotificationService().requestPermission()).toBe('granted')
+})
+
+test('Android 12, which never prompts, has its channel once the permission is read', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android')
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true })
+  await createNotificationService().getPermission()
+  expect(Notifications.setNotificationChannelAsync.mock.lastCall?.[0]).toBe('alerts')
+})
+
+test('a channel that is switched off on Android counts as denied', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android')
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true })
+  Notifications.setNotificationChannelAsync.mockResolvedValue({
+    importance: Notifications.AndroidImportance.NONE,
+  })
+  expect(await createNotificationService().getPermission()).toBe('denied')
 })
 
 test.each([

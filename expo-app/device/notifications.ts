@@ -1,6 +1,7 @@
 import { pushPayloadSchema, type PushPayload } from '@southerly/core'
 import {
   AndroidImportance,
+  PermissionStatus,
   addNotificationResponseReceivedListener,
   clearLastNotificationResponse,
   getLastNotificationResponse,
@@ -11,6 +12,7 @@ import {
   setNotificationHandler,
   type Notification,
   type NotificationBehavior,
+  type NotificationChannel,
   type NotificationPermissionsStatus,
   type NotificationResponse,
 } from 'expo-notifications'
@@ -19,18 +21,26 @@ import type { NotificationPermission, NotificationService } from '@/lib/alerts/n
 
 const ANDROID_CHANNEL_ID = 'alerts'
 
-/** Idempotent. Android 13 and later show the permission prompt only once a channel exists. */
-async function createAndroidChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return
-  await setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+/** Idempotent. Resolves to the channel with the user's own settings, or to null where there are no channels. */
+async function createAndroidChannel(): Promise<NotificationChannel | null> {
+  if (Platform.OS !== 'android') return null
+  return setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: 'Fire and air alerts',
     importance: AndroidImportance.HIGH,
   })
 }
 
-function toPermission(status: NotificationPermissionsStatus): NotificationPermission {
-  if (status.granted) return 'granted'
-  return status.canAskAgain ? 'prompt' : 'denied'
+/** Creates the channel first, because Android 13's prompt and every remote push require it. */
+async function resolvePermission(
+  readStatus: () => Promise<NotificationPermissionsStatus>,
+): Promise<NotificationPermission> {
+  const channel = await createAndroidChannel()
+  if (channel?.importance === AndroidImportance.NONE) return 'denied'
+
+  const { status, granted, canAskAgain } = await readStatus()
+  if (status === PermissionStatus.GRANTED) return 'granted'
+  // On Android, `granted` is the runtime permission alone. `status` also reflects the app's master switch.
+  return canAskAgain && !granted ? 'prompt' : 'denied'
 }
 
 /** Hides a remote notification: the push channel reports it, and the app presents it unless it is a duplicate. */
@@ -77,11 +87,8 @@ function subscribeToTaps(handler: (payload: PushPayload) => void): () => void {
 export function createNotificationService(): NotificationService {
   setNotificationHandler({ handleNotification: getForegroundBehavior })
   return {
-    getPermission: async () => toPermission(await getPermissionsAsync()),
-    requestPermission: async () => {
-      await createAndroidChannel()
-      return toPermission(await requestPermissionsAsync())
-    },
+    getPermission: () => resolvePermission(getPermissionsAsync),
+    requestPermission: () => resolvePermission(requestPermissionsAsync),
     presentPush,
     onTap: subscribeToTaps,
   }
