@@ -286,6 +286,30 @@ describe('reset', () => {
     expect(server.installations.size).toBe(0)
   })
 
+  test('an installation that a delayed PUT recreates is deleted again', async () => {
+    await phone.addWatch('home')
+    const releaseOldRequest = holdRequests()
+    await phone.addWatch('work')
+    setFault(null)
+    await phone.launch()
+    await phone.saveChange(resetUserData)
+    await releaseOldRequest()
+    expect(server.installations.size).toBe(1)
+
+    await jest.advanceTimersByTimeAsync(30_000)
+
+    expect(server.installations.size).toBe(0)
+  })
+
+  test('the old install id is forgotten after the second delete', async () => {
+    await phone.addWatch('home')
+    await phone.saveChange(resetUserData)
+
+    await jest.advanceTimersByTimeAsync(30_000)
+
+    expect(phone.userData.retiredInstallIds).toEqual([])
+  })
+
   test('an offline reset erases the confirmed places from the phone', async () => {
     await phone.addWatch('home')
     setFault('offline')

@@ -4,6 +4,7 @@ import { hasUnansweredWrite } from './sync-state'
 import {
   fetchWatchList,
   prepareSyncState,
+  removeRetiredId,
   sendPushToken,
   sendWrite,
   type SyncContext,
@@ -40,6 +41,8 @@ export class SyncEngine {
   private isRecheckDue = false
   private isStarted = false
   private retryCount = 0
+  /** By retired install id: when this process first deleted it on the server. */
+  private readonly firstDeletedAtMs = new Map<string, number>()
   private revalidationTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(private readonly context: SyncContext) {}
@@ -97,6 +100,14 @@ export class SyncEngine {
     }, delayMs)
   }
 
+  /** A delayed PUT recreates a deleted installation, so its id is kept until a second, later delete. */
+  private async recordDeletion(installId: string): Promise<void> {
+    const deletedAtMs = this.firstDeletedAtMs.get(installId) ?? Date.now()
+    this.firstDeletedAtMs.set(installId, deletedAtMs)
+    if (Date.now() - deletedAtMs < RECHECK_DELAY_MS) this.isRecheckDue = true
+    else await removeRetiredId(this.context, installId)
+  }
+
   /** A request without a response ends the pass. Any other failure leaves the later steps to run. */
   private async runPass(): Promise<PassResult> {
     const { context } = this
@@ -118,6 +129,8 @@ export class SyncEngine {
       if (context.userData.getState() !== userData) return 'superseded'
       const failure = await captureFailure(sendWrite(context, write))
       if (failure === 'offline') return 'failed'
+      if (!failure && write.type === 'deleteInstallation')
+        await this.recordDeletion(write.installId)
       failures.push(failure)
     }
 

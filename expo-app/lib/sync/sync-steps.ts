@@ -76,11 +76,7 @@ async function deleteWatch(
   await context.syncState.update((state) => removeServerWatch(state, placeId))
 }
 
-async function deleteInstallation(
-  { api, userData }: SyncContext,
-  installId: string,
-): Promise<void> {
-  await api.deleteInstallation(installId)
+export async function removeRetiredId({ userData }: SyncContext, installId: string): Promise<void> {
   await userData.update((current) => ({
     ...current,
     retiredInstallIds: current.retiredInstallIds.filter((id) => id !== installId),
@@ -90,7 +86,7 @@ async function deleteInstallation(
 export function sendWrite(context: SyncContext, write: PendingWrite): Promise<void> {
   switch (write.type) {
     case 'deleteInstallation':
-      return deleteInstallation(context, write.installId)
+      return context.api.deleteInstallation(write.installId)
     case 'deleteWatch':
       return deleteWatch(context, write.installId, write.placeId)
     case 'putWatch':
