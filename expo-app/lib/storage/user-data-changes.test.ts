@@ -48,6 +48,14 @@ test('the current location is rounded to three decimals', () => {
   })
 })
 
+test.each([
+  ['220 m, which is noise, keeps', -33.871, -33.869],
+  ['330 m moves', -33.872, -33.872],
+])('a difference of %s the current location', (_description, lat, expectedLat) => {
+  const userData = setCurrentLocation(buildUserData(0), POSITION, EARLIER)
+  expect(setCurrentLocation(userData, { ...POSITION, lat }, LATER).places[0].lat).toBe(expectedLat)
+})
+
 test('the current location keeps its watch settings while the permission is off', () => {
   const watched = updateWatch(
     setCurrentLocation(buildUserData(0), POSITION, EARLIER),

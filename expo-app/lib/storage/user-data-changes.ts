@@ -1,5 +1,6 @@
 import {
   MAX_PLACE_COUNT,
+  computeDistanceKm,
   placeSchema,
   watchSettingsSchema,
   type Coordinates,
@@ -16,6 +17,9 @@ import {
 } from './user-data'
 
 const CURRENT_LOCATION_DECIMALS = 3
+
+/** Fixes of a stationary phone differ by up to this much. Responses are cached by coordinates, so a move discards them. */
+const POSITION_NOISE_KM = 0.25
 
 export type PlaceInput = Pick<Place, 'id' | 'name' | 'lat' | 'lon'>
 
@@ -102,7 +106,7 @@ export function setCurrentLocation(userData: UserData, position: Coordinates, no
   if (!userData.isLocationEnabled) return userData
   const coordinates = roundCoordinates(position, CURRENT_LOCATION_DECIMALS)
   const previous = userData.places.find((place) => place.isCurrentLocation)
-  if (previous?.lat === coordinates.lat && previous.lon === coordinates.lon) return userData
+  if (previous && computeDistanceKm(previous, coordinates) <= POSITION_NOISE_KM) return userData
   const place: Place = {
     ...coordinates,
     id: CURRENT_LOCATION_ID,
