@@ -1,6 +1,6 @@
-import { describe, expect, test } from 'vitest'
+import { afterEach, describe, expect, test, vi } from 'vitest'
 import { NOW, SYDNEY_TIME, getInstantBeforeNow } from '../test/builders'
-import { formatAbsoluteTime, formatAge, formatLocalTime } from './time'
+import { formatAbsoluteTime, formatAge, formatClock, formatLocalTime, formatZone } from './time'
 
 describe('formatLocalTime', () => {
   test.each([
@@ -34,4 +34,20 @@ test.each([
   [4400, '3 days ago'],
 ])('formatAge shows %d minutes as "%s"', (ageMinutes, expected) => {
   expect(formatAge(getInstantBeforeNow(ageMinutes), NOW)).toBe(expected)
+})
+
+describe('with the Intl of Hermes on iOS', () => {
+  afterEach(() => vi.restoreAllMocks())
+
+  test('formatClock pads a one-digit hour', () => {
+    vi.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get').mockReturnValue(() => '6:00')
+    expect(formatClock(NOW, 'Australia/Perth')).toBe('06:00')
+  })
+
+  test('formatZone keeps the offset that formatToParts splits off', () => {
+    vi.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts').mockReturnValue([
+      { type: 'timeZoneName', value: 'GMT' },
+    ])
+    expect(formatZone(NOW, 'Asia/Tokyo')).toBe('GMT+9')
+  })
 })

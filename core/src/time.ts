@@ -43,9 +43,9 @@ export function floorToHour(instant: Date): Date {
   return new Date(Math.floor(instant.getTime() / HOUR_MS) * HOUR_MS)
 }
 
-/** Formats as "21:30". */
+/** Formats as "06:30". Hermes on iOS can omit the leading zero. */
 export function formatClock(instant: Date | string, timeZone: string): string {
-  return getFormatter('clock', timeZone).format(new Date(instant))
+  return getFormatter('clock', timeZone).format(new Date(instant)).padStart('00:00'.length, '0')
 }
 
 /** Formats as "Thu". */
@@ -53,10 +53,10 @@ export function formatWeekday(instant: Date | string, timeZone: string): string 
   return getFormatter('weekday', timeZone).format(new Date(instant))
 }
 
-/** Formats as "AWST". */
+/** Formats as "AWST" or "GMT+9". Hermes on iOS cuts the latter to "GMT" in `formatToParts`. */
 export function formatZone(instant: Date | string, timeZone: string): string {
-  const parts = getFormatter('zone', timeZone).formatToParts(new Date(instant))
-  return parts.find((part) => part.type === 'timeZoneName')?.value ?? timeZone
+  const dateAndZone = getFormatter('zone', timeZone).format(new Date(instant))
+  return dateAndZone.split(/\s/).at(-1) ?? timeZone
 }
 
 /** Formats as "Thu 7 Jan 21:30 AWST", for text that is read later or elsewhere. */
