@@ -11,3 +11,7 @@ test.each([
 ])('a reading %d minutes old is %s', (ageMinutes, expected) => {
   expect(getFreshness(getInstantBeforeNow(ageMinutes), NOW)).toBe(expected)
 })
+
+test('a reading is stale if the clock has been set back a day since', () => {
+  expect(getFreshness(getInstantBeforeNow(-1440), NOW)).toBe('stale')
+})

@@ -1,4 +1,4 @@
-import { HOUR_MS } from './time'
+import { HOUR_MS, isAheadOfClock } from './time'
 
 export const STALE_AFTER_MS = 3 * HOUR_MS
 export const EXPIRED_AFTER_MS = 24 * HOUR_MS
@@ -7,6 +7,7 @@ export const EXPIRED_AFTER_MS = 24 * HOUR_MS
 export type Freshness = 'fresh' | 'stale' | 'expired'
 
 export function getFreshness(observedAt: string, now: Date): Freshness {
+  if (isAheadOfClock(observedAt, now)) return 'stale'
   const ageMs = now.getTime() - Date.parse(observedAt)
   if (ageMs <= STALE_AFTER_MS) return 'fresh'
   return ageMs <= EXPIRED_AFTER_MS ? 'stale' : 'expired'

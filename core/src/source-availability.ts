@@ -1,6 +1,6 @@
 import { formatList } from './format'
 import type { SourceHealth } from './schemas/source'
-import { MINUTE_MS, findEarliest, formatLocalTime, type TimeContext } from './time'
+import { MINUTE_MS, findEarliest, formatLocalTime, isAheadOfClock, type TimeContext } from './time'
 
 /** A source is unavailable once this many cadences pass without a successful poll. */
 export const MAX_MISSED_CADENCES = 3
@@ -15,6 +15,7 @@ export function isSourceAvailable(
   cacheToleranceMs: number = DEFAULT_CACHE_TOLERANCE_MS,
 ): boolean {
   if (!source.isAvailable || source.currentAsOf === null) return false
+  if (isAheadOfClock(source.currentAsOf, now)) return false
   const maxAgeMs = MAX_MISSED_CADENCES * source.cadenceMinutes * MINUTE_MS + cacheToleranceMs
   return now.getTime() - Date.parse(source.currentAsOf) <= maxAgeMs
 }

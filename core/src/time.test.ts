@@ -27,6 +27,7 @@ test('formatAbsoluteTime gives the day, date and zone', () => {
 })
 
 test.each([
+  [-1440, 'age unknown'],
   [-2, 'just now'],
   [0, 'just now'],
   [42, '42 min ago'],

@@ -25,6 +25,9 @@ const FORMAT_OPTIONS = {
 /** Beyond this many days a weekday alone is ambiguous. */
 const MAX_WEEKDAY_DISTANCE_DAYS = 5
 
+/** A reading is dated at the end of its hour, so an instant can be a little ahead of a correct clock. */
+const MAX_FUTURE_OFFSET_MS = 2 * HOUR_MS
+
 // Constructing a formatter costs far more than using one.
 const formatterCache = new Map<string, Intl.DateTimeFormat>()
 
@@ -87,8 +90,14 @@ export function formatLocalTime(instant: Date | string, context: TimeContext): s
   return `${formatDayPrefix(date, context)}${clock}${zoneSuffix}`
 }
 
+/** True if `instant` is so far after `now` that the clock must be wrong, so its age is unknown. */
+export function isAheadOfClock(instant: Date | string, now: Date): boolean {
+  return new Date(instant).getTime() - now.getTime() > MAX_FUTURE_OFFSET_MS
+}
+
 /** Formats as "just now", "42 min ago", "5 h ago" or "3 days ago". */
 export function formatAge(instant: Date | string, now: Date): string {
+  if (isAheadOfClock(instant, now)) return 'age unknown'
   const minutes = differenceInMinutes(now, instant)
   if (minutes < 1) return 'just now'
   if (minutes < 60) return `${minutes} min ago`

@@ -3,6 +3,7 @@ import {
   countFires,
   findEarliest,
   getLevelRank,
+  isAheadOfClock,
   isSourceAvailable,
   summarizeFires,
   type FireConditions,
@@ -46,7 +47,8 @@ export interface FireList {
 }
 
 export function isFireDataStale(fetchedAt: string, now: Date): boolean {
-  return now.getTime() - Date.parse(fetchedAt) > FIRE_DATA_STALE_AFTER_MS
+  const ageMs = now.getTime() - Date.parse(fetchedAt)
+  return ageMs > FIRE_DATA_STALE_AFTER_MS || isAheadOfClock(fetchedAt, now)
 }
 
 /** Returns true if `totals` has a higher level than `baseline`, or more reports of any kind. */
