@@ -52,6 +52,7 @@ async function createRuntime(services: DataServices): Promise<Runtime> {
     userData,
     syncState,
     api: createSyncApi(api.http),
+    clock: api.clock,
     pushChannel: services.pushChannel,
     platform: Platform.OS,
   })

@@ -41,6 +41,13 @@ test('a 304 without a cached body is fetched again without the ETag', async () =
   expect(requests[1].headers.has('If-None-Match')).toBe(false)
 })
 
+test('a response is dated by the server if the phone is behind it', async () => {
+  const { client } = createClient([
+    { ...SUCCESS, headers: { date: 'Sat, 01 Jan 2101 00:00:00 GMT' } },
+  ])
+  expect((await client.fetchResource(RESOURCE)).meta.fetchedAt).toMatch(/^2101-01-01/)
+})
+
 test('an invalid body leaves the cached entry in place', async () => {
   const { client } = createClient([SUCCESS, { ...SUCCESS, data: '<html>Sign in to Wi-Fi</html>' }])
   await client.fetchResource(RESOURCE)

@@ -1,5 +1,6 @@
 import axios, { isAxiosError, type AxiosInstance } from 'axios'
 import type { z } from 'zod'
+import { CorrectedClock } from './corrected-clock'
 import type { CacheEntry, ResponseCache } from './response-cache'
 
 const REQUEST_TIMEOUT_MS = 10_000
@@ -25,12 +26,15 @@ export function classifyFailure(error: unknown): RequestFailure {
 export class ApiClient {
   /** For writes. It adds the install id unless the request sets `INSTALL_ID_HEADER` itself. */
   readonly http: AxiosInstance
+  /** Use this, not `new Date()`, for any time that is compared with one from the server. */
+  readonly clock: CorrectedClock
 
   constructor(
     apiUrl: string,
     getInstallId: () => string,
     readonly cache: ResponseCache,
   ) {
+    this.clock = new CorrectedClock(cache)
     this.http = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS })
     this.http.interceptors.request.use((config) => {
       if (!config.headers.has(INSTALL_ID_HEADER))
@@ -57,14 +61,13 @@ export class ApiClient {
     if (response.status === 304 && !cached)
       response = await this.http.get(resource.path, { signal })
 
-    const fetchedAt = new Date().toISOString()
-    const entry: CacheEntry<Data> =
+    const { data, etag } =
       response.status === 304 && cached
-        ? { meta: { ...cached.meta, fetchedAt }, data: cached.data }
-        : {
-            meta: { key: resource.path, fetchedAt, etag: response.headers.etag ?? null },
-            data: resource.schema.parse(response.data),
-          }
+        ? { data: cached.data, etag: cached.meta.etag }
+        : { data: resource.schema.parse(response.data), etag: response.headers.etag ?? null }
+    this.clock.recordServerDate(response.headers.date)
+    const fetchedAt = this.clock.getNow().toISOString()
+    const entry = { meta: { key: resource.path, fetchedAt, etag }, data }
     this.cache.writeEntry(entry)
     return entry
   }

@@ -7,8 +7,10 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react'
+import type { CorrectedClock } from '../api/corrected-clock'
 import { getDeviceTimeZone } from '../device-time-zone'
 import { useOnForeground } from '../hooks/useOnForeground'
+import { useRuntime } from './RuntimeContext'
 import { useRequiredContext } from './useRequiredContext'
 
 const TICK_INTERVAL_MS = 20_000
@@ -17,18 +19,24 @@ type Clock = Omit<TimeContext, 'timeZone'>
 
 const ClockContext = createContext<Clock | null>(null)
 
-function readClock(): Clock {
-  return { now: new Date(), deviceTimeZone: getDeviceTimeZone() }
+function readClock(correctedClock: CorrectedClock): Clock {
+  return { now: correctedClock.getNow(), deviceTimeZone: getDeviceTimeZone() }
 }
 
 /** Advances the time that screens display, so ages and staleness change without new data. */
 export function ClockProvider({ children }: PropsWithChildren): ReactNode {
-  const [clock, setClock] = useState(readClock)
-  useOnForeground(() => setClock(readClock()))
+  const correctedClock = useRuntime().api.clock
+  const [clock, setClock] = useState(() => readClock(correctedClock))
+  useOnForeground(() => setClock(readClock(correctedClock)))
   useEffect(() => {
-    const timer = setInterval(() => setClock(readClock()), TICK_INTERVAL_MS)
-    return () => clearInterval(timer)
-  }, [])
+    const updateClock = (): void => setClock(readClock(correctedClock))
+    const timer = setInterval(updateClock, TICK_INTERVAL_MS)
+    const unsubscribe = correctedClock.subscribe(updateClock)
+    return () => {
+      clearInterval(timer)
+      unsubscribe()
+    }
+  }, [correctedClock])
   return <ClockContext value={clock}>{children}</ClockContext>
 }
 

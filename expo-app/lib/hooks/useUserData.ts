@@ -25,11 +25,11 @@ export type SaveUserData = (
 ) => Promise<boolean>
 
 export function useSaveUserData(): SaveUserData {
-  const { userData } = useRuntime()
+  const { api, userData } = useRuntime()
   return useCallback(
     async (applyChange) => {
       try {
-        await userData.update((current) => applyChange(current, new Date()))
+        await userData.update((current) => applyChange(current, api.clock.getNow()))
         return true
       } catch (error) {
         showToast(
@@ -40,6 +40,6 @@ export function useSaveUserData(): SaveUserData {
         return false
       }
     },
-    [userData],
+    [api, userData],
   )
 }

@@ -30,7 +30,7 @@ function startConditionsRefresh(clients: PrefetchClients, targets: PlaceTarget[]
  * next one starts. Returns a function that stops it.
  */
 function startDetailsPrefetch(clients: PrefetchClients, targets: PlaceTarget[]): () => void {
-  const { queryClient } = clients
+  const { api, queryClient } = clients
   let controller = new AbortController()
 
   function isConditionsQuery({ queryKey }: { queryKey: QueryKey }): boolean {
@@ -41,7 +41,7 @@ function startDetailsPrefetch(clients: PrefetchClients, targets: PlaceTarget[]):
     controller.abort()
     if (queryClient.isFetching({ predicate: isConditionsQuery }) > 0) return
     controller = new AbortController()
-    void prefetchDetails(clients, targets, new Date(), controller.signal)
+    void prefetchDetails(clients, targets, api.clock.getNow(), controller.signal)
   }
 
   restartPrefetch()

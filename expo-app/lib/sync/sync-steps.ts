@@ -1,4 +1,5 @@
 import type { AppPushChannel, WatchInput } from '@southerly/core'
+import type { CorrectedClock } from '../api/corrected-clock'
 import type { DocumentStore } from '../storage/document-store'
 import type { UserData } from '../storage/user-data'
 import { getEnabledWatches, type PendingWrite } from './pending-writes'
@@ -17,6 +18,7 @@ export interface SyncContext {
   userData: DocumentStore<UserData>
   syncState: DocumentStore<SyncState>
   api: SyncApi
+  clock: CorrectedClock
   pushChannel: AppPushChannel | null
   platform: string
 }
@@ -38,11 +40,11 @@ export async function prepareSyncState(
 }
 
 export async function fetchWatchList(
-  { api, syncState }: SyncContext,
+  { api, clock, syncState }: SyncContext,
   installId: string,
 ): Promise<void> {
   const watches = await api.listWatches(installId)
-  const confirmedAt = new Date().toISOString()
+  const confirmedAt = clock.getNow().toISOString()
   await syncState.update((state) => ({ ...applyWatchList(state, watches), confirmedAt }))
 }
 
@@ -62,7 +64,7 @@ async function putWatch(
   const confirmed = refusal === null ? input : null
   await context.syncState.update((state) => ({
     ...updateServerWatch(state, placeId, { confirmed, refusal }),
-    confirmedAt: confirmed ? new Date().toISOString() : state.confirmedAt,
+    confirmedAt: confirmed ? context.clock.getNow().toISOString() : state.confirmedAt,
   }))
 }
 
