@@ -2,6 +2,7 @@ import { AxiosError } from 'axios'
 import { z } from 'zod'
 import { createMemoryCacheFiles } from '@/test/memory-storage'
 import { ApiClient, classifyFailure } from './client'
+import { createQueryClient, createResourceQuery } from './queries'
 import { ResponseCache } from './response-cache'
 
 const RESOURCE = { path: '/fires?lat=-31.9', schema: z.array(z.string()), refreshIntervalMs: 1000 }
@@ -33,6 +34,18 @@ test('a 304 resolves to the cached body', async () => {
   const { client } = createClient([SUCCESS, NOT_MODIFIED])
   await client.fetchResource(RESOURCE)
   expect((await client.fetchResource(RESOURCE)).data).toEqual(['fire'])
+})
+
+test('a query revalidates its data without reading the file again', async () => {
+  const { client, files } = createClient([SUCCESS, NOT_MODIFIED])
+  const queryClient = createQueryClient()
+  const query = { ...createResourceQuery(client, RESOURCE), staleTime: 0, gcTime: Infinity }
+  await queryClient.query(query)
+  const readText = jest.spyOn(files, 'readText')
+
+  await queryClient.query(query)
+
+  expect(readText).not.toHaveBeenCalled()
 })
 
 test('a 304 without a cached body is fetched again without the ETag', async () => {

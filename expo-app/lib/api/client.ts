@@ -47,12 +47,12 @@ export class ApiClient {
     return this.cache.readEntry(path, schema)
   }
 
-  /** Sends a conditional GET and caches the result. A 304 renews the cached entry's `fetchedAt`. */
+  /** Sends a conditional GET and caches the result. A 304 renews the `fetchedAt` of `cached`. */
   async fetchResource<Data>(
     resource: Resource<Data>,
     signal?: AbortSignal,
+    cached: CacheEntry<Data> | null = this.readCachedResource(resource),
   ): Promise<CacheEntry<Data>> {
-    const cached = this.readCachedResource(resource)
     let response = await this.http.get<unknown>(resource.path, {
       signal,
       headers: { 'If-None-Match': cached?.meta.etag },

@@ -28,7 +28,9 @@ export function createResourceQuery<Data>(
   const { path, refreshIntervalMs } = resource
   return {
     queryKey: [path],
-    queryFn: ({ signal }) => api.fetchResource(resource, signal),
+    // The entry in memory saves reading and validating its file on the JS thread at each refresh.
+    queryFn: ({ signal, client }) =>
+      api.fetchResource(resource, signal, client.getQueryData<CacheEntry<Data>>([path])),
     initialData: () => api.readCachedResource(resource) ?? undefined,
     initialDataUpdatedAt: 0,
     staleTime: refreshIntervalMs * STALE_INTERVAL_FRACTION,
