@@ -18,8 +18,8 @@ interface RenderedImage {
 /** Keyed by an hour's cells, so the images of a replaced run are collected with it. */
 const renderedImages = new WeakMap<Int32Array, Promise<RenderedImage>>()
 
-/** After a new run, images render one at a time, and other requests are served between them. */
-const queueRender = pLimit(1)
+/** Leaves half of Node.js's thread pool free to compress other responses. */
+const queueRender = pLimit(2)
 
 function getImage(grid: ForecastGrid, cells: Int32Array): Promise<RenderedImage> {
   let image = renderedImages.get(cells)

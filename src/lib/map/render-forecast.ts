@@ -1,5 +1,3 @@
-import { once } from 'node:events'
-import { constants as zlibConstants } from 'node:zlib'
 import {
   CATEGORIES,
   CATEGORY_COLORS,
@@ -9,20 +7,13 @@ import {
   type Bounds,
   type Category,
 } from '@southerly/core'
-import { PNG } from 'pngjs'
+import sharp from 'sharp'
 import { findCellIndex, readCell, type ForecastGrid, type GridAxis } from '../forecast/grid'
 
 /** The approximate width of a pixel. A cell is always a whole number of pixels wide. */
 const PIXEL_DEGREES = 0.05
 /** Rows cannot align with cells in Mercator. This height puts a cell's edge within 1.2 km of its latitude. */
 const IMAGE_HEIGHT = 2048
-
-/** Filter 2 (Up) turns a repeated row into zeros. The encoder's own strategy misses repeated pixels. */
-const ENCODER_OPTIONS = {
-  filterType: 2,
-  deflateLevel: 6,
-  deflateStrategy: zlibConstants.Z_DEFAULT_STRATEGY,
-}
 
 /** The opacity is part of the image, because Android ignores that of an overlay. */
 const CATEGORY_ALPHAS: Record<Category, string> = {
@@ -70,9 +61,8 @@ export async function renderForecastImage(
   const cellWidth = Math.max(1, Math.round(grid.lonAxis.step / PIXEL_DEGREES))
   const width = cellWidth * grid.lonAxis.count
 
-  const image = new PNG({ width, height: IMAGE_HEIGHT, ...ENCODER_OPTIONS })
+  const pixels = new Uint32Array(width * IMAGE_HEIGHT)
   const rowPixels = new Uint32Array(width)
-  const rowBytes = Buffer.from(rowPixels.buffer)
   let paintedRowStart: number | null = null
   for (let y = 0; y < IMAGE_HEIGHT; y++) {
     const lat = unprojectLat(top + ((y + 0.5) / IMAGE_HEIGHT) * (bottom - top))
@@ -84,11 +74,11 @@ export async function renderForecastImage(
       }
       paintedRowStart = rowStart
     }
-    rowBytes.copy(image.data, y * rowBytes.length)
+    pixels.set(rowPixels, y * width)
   }
 
-  const chunks: Buffer[] = []
-  image.on('data', (chunk: Buffer) => chunks.push(chunk))
-  await once(image.pack(), 'end')
-  return Buffer.concat(chunks)
+  // sharp encodes on the thread pool. Adaptive filtering turns a repeated row into zeros.
+  return sharp(Buffer.from(pixels.buffer), { raw: { width, height: IMAGE_HEIGHT, channels: 4 } })
+    .png({ adaptiveFiltering: true })
+    .toBuffer()
 }
