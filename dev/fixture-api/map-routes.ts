@@ -15,7 +15,7 @@ import { computeGeometryBounds } from '@/lib/geo/distance'
 import { describeArea } from '@/lib/map/area-context'
 import { buildFireFeatures } from '@/lib/map/fire-features'
 import { createImageResponse, describeForecastImages } from '@/lib/map/forecast-images'
-import { buildHotspotFeatures } from '@/lib/map/hotspot-features'
+import { buildHotspotFeatures, createHotspotTable } from '@/lib/map/hotspot-features'
 import { buildMonitorFeatures } from '@/lib/map/monitor-features'
 import { areaQuerySchema, imageParamsSchema } from '@/lib/map/query-schemas'
 import type { Fixtures } from './fixtures'
@@ -50,7 +50,7 @@ function buildFeatures(fixtures: Fixtures, area: MapArea, now: Date): MapFeature
     features: [
       ...buildFireFeatures(structuredClone(events), area),
       ...buildMonitorFeatures(fixtures.monitors, area, now),
-      ...buildHotspotFeatures(fixtures.hotspots, area, now),
+      ...buildHotspotFeatures(createHotspotTable(fixtures.hotspots), area, now),
     ],
   }
 }

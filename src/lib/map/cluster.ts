@@ -1,5 +1,4 @@
-import { getWorldSize, projectLat, projectLon, type Coordinates } from '@southerly/core'
-import Flatbush from 'flatbush'
+import { getWorldSize, projectLat, unprojectLat, type Coordinates } from '@southerly/core'
 
 const SPACING_GROWTH_FACTOR = 1.25
 
@@ -11,41 +10,53 @@ export interface ClusterOptions {
   maxClusterCount: number
 }
 
+/** The edges, in degrees, are those of a square on the screen around the first member. */
+interface Cluster<Item> {
+  west: number
+  south: number
+  east: number
+  north: number
+  members: Item[]
+}
+
+/** `radius` is a fraction of the world's width. */
+function createCluster<Item extends Coordinates>(item: Item, radius: number): Cluster<Item> {
+  const y = projectLat(item.lat)
+  return {
+    west: item.lon - radius * 360,
+    south: unprojectLat(y + radius),
+    east: item.lon + radius * 360,
+    north: unprojectLat(y - radius),
+    members: [item],
+  }
+}
+
 /**
  * Groups the items whose markers would overlap. `items` must be in descending order of significance:
  * each group forms around its first item, so its marker can show that item at its true position.
  */
 export function clusterPoints<Item extends Coordinates>(
   items: Item[],
-  { zoom, spacing, maxClusterCount }: ClusterOptions,
+  options: ClusterOptions,
 ): Item[][] {
-  if (items.length === 0) return []
-  if (spacing === 0 && items.length <= maxClusterCount) return items.map((item) => [item])
+  const { zoom, maxClusterCount } = options
+  if (options.spacing === 0 && items.length <= maxClusterCount) return items.map((item) => [item])
 
-  const worldSize = getWorldSize(zoom)
-  const xValues = items.map(({ lon }) => projectLon(lon) * worldSize)
-  const yValues = items.map(({ lat }) => projectLat(lat) * worldSize)
-  const tree = new Flatbush(items.length)
-  xValues.forEach((x, index) => tree.add(x, yValues[index]))
-  tree.finish()
-
-  function groupWithin(distance: number): Item[][] {
-    const isGrouped = new Uint8Array(items.length)
-    const groups: Item[][] = []
-    for (let index = 0; index < items.length; index++) {
-      if (isGrouped[index]) continue
-      if (groups.length === maxClusterCount) return groupWithin(distance * SPACING_GROWTH_FACTOR)
-      isGrouped[index] = 1
-      const group = [items[index]]
-      const [x, y] = [xValues[index], yValues[index]]
-      for (const neighbor of tree.search(x - distance, y - distance, x + distance, y + distance)) {
-        if (!isGrouped[neighbor]) group.push(items[neighbor])
-        isGrouped[neighbor] = 1
-      }
-      groups.push(group)
+  const spacing = Math.max(1, options.spacing)
+  const clusters: Cluster<Item>[] = []
+  for (const item of items) {
+    const { lat, lon } = item
+    const cluster = clusters.find(
+      (square) =>
+        lon >= square.west && lon <= square.east && lat >= square.south && lat <= square.north,
+    )
+    if (cluster) {
+      cluster.members.push(item)
+    } else if (clusters.length < maxClusterCount) {
+      clusters.push(createCluster(item, spacing / getWorldSize(zoom)))
+    } else {
+      return clusterPoints(items, { ...options, spacing: spacing * SPACING_GROWTH_FACTOR })
     }
-    return groups
   }
-
-  return groupWithin(Math.max(1, spacing))
+  return clusters.map(({ members }) => members)
 }

@@ -1,5 +1,7 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
 import type { MapArea, MapFeatures } from '@southerly/core'
 import { LRUCache } from 'lru-cache'
+import pLimit from 'p-limit'
 import { JsonBody } from '../api/json-body'
 import { listActiveMonitors } from '../conditions/air'
 import { getSnapshot } from '../conditions/database-snapshot'
@@ -10,44 +12,55 @@ import type { Database } from '../db/client'
 import type { SourceState } from '../db/source-states'
 import { describeArea } from './area-context'
 import { buildFireFeatures } from './fire-features'
-import { getHotspotFeatures } from './hotspot-features'
+import { getHotspotLayer } from './hotspot-features'
 import { buildMonitorFeatures } from './monitor-features'
 
 const MAX_CACHED_BYTE_COUNT = 32 * 1024 * 1024
 /** Source health and freshness also change with time alone. A database change takes effect at once. */
 const CACHE_PERIOD_MS = 10_000
 
-async function buildMapFeatures(
+interface AreaRequest {
+  area: MapArea
+  sourceStates: Map<string, SourceState>
+  now: Date
+}
+
+const queueBuild = pLimit(1)
+
+async function buildBody(
   sql: Database,
-  area: MapArea,
-  sourceStates: Map<string, SourceState>,
-  now: Date,
-): Promise<MapFeatures> {
-  const context = describeArea(area, (source) =>
-    computeSourceHealth(source, sourceStates.get(source.id), now),
-  )
-  const [fireIndex, monitors, hotspotFeatures] = await Promise.all([
+  { area, sourceStates, now }: AreaRequest,
+): Promise<JsonBody> {
+  const [fireIndex, monitors, hotspotLayer] = await Promise.all([
     getFireIndex(sql),
     listActiveMonitors(sql, now),
-    getHotspotFeatures(sql, area, now),
+    getHotspotLayer(sql),
   ])
-  const events = fireIndex.findInBounds(context.bounds).map(({ event }) => event)
-  return {
-    ...context,
-    features: [
+  return queueBuild(async () => {
+    // One build per iteration of the event loop, so a backlog of areas cannot block other routes.
+    await yieldToEventLoop()
+    const context = describeArea(area, (source) =>
+      computeSourceHealth(source, sourceStates.get(source.id), now),
+    )
+    const events = fireIndex.findInBounds(context.bounds).map(({ event }) => event)
+    const features = [
       ...buildFireFeatures(events, area),
       ...buildMonitorFeatures(monitors, area, now),
-      ...hotspotFeatures,
-    ],
-  }
+      ...hotspotLayer.getFeatures(area, now),
+    ]
+    return new JsonBody({ ...context, features } satisfies MapFeatures)
+  })
 }
 
 const getBodyCache = createDatasetCache(
   'sources',
-  async () =>
-    new LRUCache<string, JsonBody>({
+  async (sql) =>
+    new LRUCache<string, JsonBody, AreaRequest>({
       maxSize: MAX_CACHED_BYTE_COUNT,
       sizeCalculation: (body) => body.bytes.length,
+      fetchMethod: (_key, _previous, { context }) => buildBody(sql, context),
+      // An eviction must not fail the requests that wait for the evicted entry.
+      ignoreFetchAbort: true,
     }),
 )
 
@@ -65,8 +78,5 @@ export async function getMapFeaturesBody(
     [...versions],
     Math.floor(now.getTime() / CACHE_PERIOD_MS),
   ])
-  const body =
-    bodyCache.get(cacheKey) ?? new JsonBody(await buildMapFeatures(sql, area, sourceStates, now))
-  bodyCache.set(cacheKey, body)
-  return body
+  return bodyCache.forceFetch(cacheKey, { context: { area, sourceStates, now } })
 }

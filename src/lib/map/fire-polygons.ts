@@ -17,6 +17,23 @@ const SIMPLIFICATION_TOLERANCE = 0.5
 
 const MIN_RING_POSITION_COUNT = 4
 
+interface RingData {
+  bounds: Bounds
+  simplifiedByZoom: Position[][]
+}
+
+/** The fire index keeps an unchanged event's rings, so an entry lasts as long as its event. */
+const ringCache = new WeakMap<Position[], RingData>()
+
+function getRingData(ring: Position[]): RingData {
+  const data = ringCache.get(ring) ?? {
+    bounds: computeGeometryBounds({ type: 'Polygon', coordinates: [ring] }),
+    simplifiedByZoom: [],
+  }
+  ringCache.set(ring, data)
+  return data
+}
+
 function getDegreesPerPoint(zoom: number): number {
   return 360 / getWorldSize(zoom)
 }
@@ -42,12 +59,16 @@ function simplifyRing(ring: Position[], zoom: number): Position[] {
   return simplified
 }
 
+function getSimplifiedRing(ring: Position[], zoom: number): Position[] {
+  return (getRingData(ring).simplifiedByZoom[zoom] ??= simplifyRing(ring, zoom))
+}
+
 /** Returns the polygons and holes of `geometry` that can be seen in `area`, simplified for its zoom. */
 export function listVisiblePolygons(geometry: Geometry, area: MapArea): Position[][][] {
   const areaBounds = getAreaBounds(area)
 
   function isRingVisible(ring: Position[]): boolean {
-    const bounds = computeGeometryBounds({ type: 'Polygon', coordinates: [ring] })
+    const { bounds } = getRingData(ring)
     return (
       doBoundsIntersect(bounds, areaBounds) &&
       measureScreenExtent(bounds, area.zoom) >= MIN_RING_EXTENT
@@ -58,6 +79,6 @@ export function listVisiblePolygons(geometry: Geometry, area: MapArea): Position
     .filter((part) => part.type === 'Polygon')
     .filter(({ coordinates: [exterior] }) => isRingVisible(exterior))
     .map(({ coordinates: [exterior, ...holes] }) =>
-      [exterior, ...holes.filter(isRingVisible)].map((ring) => simplifyRing(ring, area.zoom)),
+      [exterior, ...holes.filter(isRingVisible)].map((ring) => getSimplifiedRing(ring, area.zoom)),
     )
 }

@@ -1,9 +1,12 @@
+import { setImmediate } from 'node:timers/promises'
 import { gzipSync } from 'node:zlib'
 import { HOUR_MS, MINUTE_MS, mapFeaturesSchema, snapToArea } from '@southerly/core'
 import { afterEach, describe, expect, test, vi } from 'vitest'
+import { getApiDatabase } from '@/lib/api/database'
 import { incrementDatasetVersion } from '@/lib/db/dataset-versions'
 import { insertHotspots } from '@/lib/db/hotspots'
 import { isCovered } from '@/lib/geo/coverage'
+import { getMapFeaturesBody } from '@/lib/map/features'
 import { buildFireOutline } from '../../../../../bench/support/fire-outline'
 import { createRandom } from '../../../../../bench/support/random'
 import {
@@ -141,6 +144,23 @@ test('omits what is outside the area', async () => {
   await storeHotspots([{ ageHours: 1, lat: -33 }])
 
   expect(await getFeatures(STREET_AREA)).toEqual([])
+})
+
+test('the event loop iterates between the responses for a backlog of areas', async () => {
+  await getArea(STREET_AREA)
+  const areas = [1, 2, 3].map((offset) => ({ ...STREET_AREA, minX: offset, maxX: offset }))
+  const events = []
+
+  await Promise.all(
+    areas.map(async (area) => {
+      await getMapFeaturesBody(getApiDatabase(), area, new Date())
+      events.push('response')
+      await setImmediate()
+      events.push('iteration')
+    }),
+  )
+
+  expect(events.indexOf('iteration')).toBeLessThan(events.lastIndexOf('response'))
 })
 
 describe('sources', () => {
