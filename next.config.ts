@@ -1,5 +1,5 @@
 import type { NextConfig } from 'next'
-import { ACCEPTS_GZIP_PATTERN } from './src/lib/api/precompress'
+import { ACCEPTS_GZIP_PATTERN, PRECOMPRESSED_PATHS } from './src/lib/api/precompress'
 
 const nextConfig: NextConfig = {
   poweredByHeader: false,
@@ -35,11 +35,11 @@ const nextConfig: NextConfig = {
         { key: 'Access-Control-Max-Age', value: '86400' },
       ],
     },
-    {
-      source: '/gazetteer',
-      has: [{ type: 'header', key: 'Accept-Encoding', value: ACCEPTS_GZIP_PATTERN }],
+    ...PRECOMPRESSED_PATHS.map((source) => ({
+      source,
+      has: [{ type: 'header' as const, key: 'Accept-Encoding', value: ACCEPTS_GZIP_PATTERN }],
       headers: [{ key: 'Content-Encoding', value: 'gzip' }],
-    },
+    })),
   ],
 }
 

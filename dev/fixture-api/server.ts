@@ -91,7 +91,7 @@ export async function startFixtureApi(): Promise<FixtureApi> {
   const requests: FixtureApi['requests'] = []
 
   const app = new Hono()
-  app.onError(createErrorResponse)
+  app.onError((error, context) => createErrorResponse(context.req.raw, error))
   app.use(cors({ exposeHeaders: ['ETag'], maxAge: 3600 }))
   app.use(async (context, next) => {
     const { method, path, raw } = context.req

@@ -1,9 +1,10 @@
 // What only the production server shows: compression, CORS, routing and the pages.
-import { conditionsSchema, gazetteerSchema } from '@southerly/core'
+import { conditionsSchema, gazetteerSchema, mapFeaturesSchema } from '@southerly/core'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import { buildApi, startStack } from '../../dev/stack'
 
 const CONDITIONS_PATH = '/conditions?lat=-33.72&lon=150.31'
+const MAP_PATH = '/map/features?zoom=3&minX=6&minY=3&maxX=7&maxY=5'
 
 let stack
 
@@ -23,6 +24,8 @@ test.each([
   [CONDITIONS_PATH, 'identity', conditionsSchema],
   ['/gazetteer', 'gzip', gazetteerSchema],
   ['/gazetteer', 'identity', gazetteerSchema],
+  [MAP_PATH, 'gzip', mapFeaturesSchema],
+  [MAP_PATH, 'identity', mapFeaturesSchema],
 ])('%s is readable in the encoding %s', async (path, encoding, schema) => {
   const response = await sendRequest(path, { headers: { 'Accept-Encoding': encoding } })
 
@@ -32,7 +35,7 @@ test.each([
 })
 
 test.each(['gzip, deflate, br', 'br, gzip', 'gzip;q=0.5', 'gzip;q=0', 'GZIP', 'deflate'])(
-  'the precompressed route is readable with Accept-Encoding "%s"',
+  'a precompressed route is readable with Accept-Encoding "%s"',
   async (encoding) => {
     const response = await sendRequest('/gazetteer', { headers: { 'Accept-Encoding': encoding } })
 

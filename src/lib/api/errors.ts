@@ -2,6 +2,8 @@ import type { ApiErrorBody } from '@southerly/core'
 import type { z } from 'zod'
 import { logger } from '../logger'
 import { describeValidationError } from '../validation'
+import { JsonBody } from './json-body'
+import { createEncodedResponse } from './response'
 
 /**
  * The codes of socket errors, of the driver's connection and timeout errors, and of the SQLSTATE
@@ -52,11 +54,9 @@ function toApiError(error: unknown): ApiError {
     : new ApiError(500, 'internal_error', 'The server could not complete the request')
 }
 
-export function createErrorResponse(cause: unknown): Response {
+export function createErrorResponse(request: Request, cause: unknown): Response {
   const error = toApiError(cause)
   const body: ApiErrorBody = { error: { code: error.code, message: error.message } }
-  return Response.json(body, {
-    status: error.status,
-    headers: { 'Cache-Control': 'no-store', ...error.headers },
-  })
+  const headers = { 'Cache-Control': 'no-store', ...error.headers }
+  return createEncodedResponse(request, new JsonBody(body), error.status, headers)
 }

@@ -72,7 +72,7 @@ export function defineRoute(
         ? result
         : createJsonResponse(request, result, CACHE_POLICIES[cachePolicy])
     } catch (error) {
-      return createErrorResponse(error)
+      return createErrorResponse(request, error)
     }
   }
 }

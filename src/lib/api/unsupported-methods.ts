@@ -3,6 +3,7 @@ import { ApiError, createErrorResponse } from './errors'
 
 export function rejectMethod(request: Request): Response {
   return createErrorResponse(
+    request,
     new ApiError(405, 'method_not_allowed', `This path does not support ${request.method}`),
   )
 }

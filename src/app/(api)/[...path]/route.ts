@@ -1,7 +1,7 @@
 import { ApiError, createErrorResponse } from '@/lib/api/errors'
 
-function rejectPath(): Response {
-  return createErrorResponse(new ApiError(404, 'not_found', 'The API has no such path'))
+function rejectPath(request: Request): Response {
+  return createErrorResponse(request, new ApiError(404, 'not_found', 'The API has no such path'))
 }
 
 export {
