@@ -1,8 +1,11 @@
-import * as Location from 'expo-location'
-import type { DocumentStore } from './storage/document-store'
-import type { UserData } from './storage/user-data'
-import { hideCurrentLocation, setCurrentLocation } from './storage/user-data-changes'
 import type { Coordinates } from '@southerly/core'
+import * as Location from 'expo-location'
+import { AppState } from 'react-native'
+import type { Runtime } from './runtime'
+import { CURRENT_LOCATION_ID } from './storage/user-data'
+import { hideCurrentLocation, setCurrentLocation } from './storage/user-data-changes'
+import { getEnabledWatches } from './sync/pending-writes'
+import { showToast } from './toast'
 
 const POSITION_TIMEOUT_MS = 15_000
 
@@ -29,13 +32,19 @@ export async function requestPosition(): Promise<PositionResult> {
 }
 
 /** Moves the current-location place to the phone's position, or hides it if the permission is gone. */
-export async function refreshCurrentLocation(
-  store: DocumentStore<UserData>,
-): Promise<PositionResult> {
+export async function refreshCurrentLocation({ api, userData }: Runtime): Promise<PositionResult> {
+  // iOS also mounts the screens when it launches the app for a background task.
+  if (AppState.currentState === 'background') return 'unavailable'
+
   const { granted } = await Location.getForegroundPermissionsAsync()
   const position = granted ? await readPosition() : 'denied'
-  if (position === 'denied') await store.update(hideCurrentLocation)
-  else if (position !== 'unavailable')
-    await store.update((userData) => setCurrentLocation(userData, position, new Date()))
+  if (position === 'denied') {
+    const wasWatched = getEnabledWatches(userData.getState()).has(CURRENT_LOCATION_ID)
+    await userData.update(hideCurrentLocation)
+    // A one-time permission expires without any action by the user.
+    if (wasWatched) showToast('Location is off, so alerts for your current location have stopped.')
+  } else if (position !== 'unavailable') {
+    await userData.update((current) => setCurrentLocation(current, position, api.clock.getNow()))
+  }
   return position
 }
