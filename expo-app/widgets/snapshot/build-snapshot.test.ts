@@ -41,6 +41,12 @@ function selectPeakAfterHours(hourCount, values) {
     .peaks[0]
 }
 
+test('a widget never calls the stored position current', () => {
+  const place = { ...KATOOMBA, name: 'Current location', isCurrentLocation: true }
+  const { places } = buildSnapshot([{ place, conditions: null }], DEVICE_TIME)
+  expect(places[0].name).toBe('Last known location')
+})
+
 describe('air', () => {
   test('a fresh reading has its category colour', () => {
     expect(selectAfterHours(0).air.reading).toMatchObject({

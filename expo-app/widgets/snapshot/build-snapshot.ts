@@ -44,7 +44,8 @@ export function buildSnapshot(items: PlaceConditions[], deviceTime: DeviceTime):
     removedMessage: WIDGET_MESSAGES.removed,
     places: items.map(({ place, conditions }) => ({
       id: place.id,
-      name: place.name,
+      // The position is read only while the app is open, so a widget's can be days old.
+      name: place.isCurrentLocation ? 'Last known location' : place.name,
       subtitle: getPlaceSubtitle(place, places),
       url: `southerly://place/${encodeURIComponent(place.id)}`,
       timelines: conditions?.isCovered ? buildTimelines(conditions, deviceTime) : null,
