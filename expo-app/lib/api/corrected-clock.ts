@@ -19,8 +19,13 @@ export class CorrectedClock {
     this.lagMs = createStore(() => cache.readEntry(CACHE_KEY, z.number())?.data ?? 0)
   }
 
+  /** Returns how far the phone's clock is behind the server's. */
+  getLagMs(): number {
+    return this.lagMs.getState()
+  }
+
   getNow(): Date {
-    return new Date(Date.now() + this.lagMs.getState())
+    return new Date(Date.now() + this.getLagMs())
   }
 
   /** Calls `listener` after each correction. Returns the unsubscribe function. */
@@ -33,7 +38,7 @@ export class CorrectedClock {
     const serverTimeMs = Date.parse(dateHeader ?? '')
     if (Number.isNaN(serverTimeMs)) return
     const lagMs = Math.max(0, serverTimeMs - Date.now())
-    if (Math.abs(lagMs - this.lagMs.getState()) < MIN_CORRECTION_MS) return
+    if (Math.abs(lagMs - this.getLagMs()) < MIN_CORRECTION_MS) return
 
     this.lagMs.setState(lagMs)
     const meta = { key: CACHE_KEY, fetchedAt: this.getNow().toISOString(), etag: null }

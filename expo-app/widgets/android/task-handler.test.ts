@@ -87,6 +87,17 @@ test('the periodic update ages the reading while offline', async () => {
   expect(listDrawnText()).toContain('stale, Thu 21:00')
 })
 
+test('a widget ages on a phone whose clock is 10 h behind', async () => {
+  jest.setSystemTime(NOW.getTime() - 10 * HOUR_MS)
+  phone.runtime.api.clock.recordServerDate(NOW.toUTCString())
+  await publishWidgets(phone.runtime, deviceWidgetHost)
+  jest.setSystemTime(Date.now() + 4 * HOUR_MS)
+
+  await sendEvent('WIDGET_RESIZED')
+
+  expect(listDrawnText()).toContain('stale, Thu 21:00')
+})
+
 test.each([
   ['truncated', (text) => text.slice(0, 100)],
   ['of another version', (text) => JSON.stringify({ ...JSON.parse(text), version: 2 })],

@@ -6,7 +6,10 @@ import { buildFireTimeline } from './fire-timeline'
 import { buildPeakTimeline } from './peak-timeline'
 import { SNAPSHOT_VERSION, type PlaceTimelines, type Snapshot, type WidgetMessage } from './schema'
 
-type DeviceTime = Pick<TimeContext, 'now' | 'deviceTimeZone'>
+interface DeviceTime extends Pick<TimeContext, 'now' | 'deviceTimeZone'> {
+  /** How far the phone's clock, by which widgets select their entries, is behind `now`. */
+  clockLagMs?: number
+}
 
 interface PlaceConditions {
   place: Place
@@ -20,13 +23,25 @@ export function getPlaceSubtitle(place: Place, places: Place[]): string | null {
   return hasDuplicateName ? formatCoordinates(place) : null
 }
 
-function buildTimelines(conditions: CoveredConditions, deviceTime: DeviceTime): PlaceTimelines {
+function shiftTimeline<Entry extends { startsAtMs: number }>(
+  timeline: Entry[],
+  offsetMs: number,
+): Entry[] {
+  return timeline.map((entry) => ({ ...entry, startsAtMs: entry.startsAtMs + offsetMs }))
+}
+
+function buildTimelines(
+  conditions: CoveredConditions,
+  { clockLagMs = 0, ...deviceTime }: DeviceTime,
+): PlaceTimelines {
   // The last entry of a timeline stays on screen indefinitely, so its times need their dates.
   const time = { ...deviceTime, timeZone: conditions.timeZone, isAbsolute: true }
   return {
-    air: buildAirTimeline(conditions.air, time),
-    peaks: conditions.forecasts.map((forecast) => buildPeakTimeline(forecast, time)),
-    fires: buildFireTimeline(conditions.fires, time),
+    air: shiftTimeline(buildAirTimeline(conditions.air, time), -clockLagMs),
+    peaks: conditions.forecasts.map((forecast) =>
+      shiftTimeline(buildPeakTimeline(forecast, time), -clockLagMs),
+    ),
+    fires: shiftTimeline(buildFireTimeline(conditions.fires, time), -clockLagMs),
   }
 }
 

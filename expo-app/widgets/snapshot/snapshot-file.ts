@@ -21,7 +21,11 @@ export function rebuildSnapshot({ userData, api }: Runtime, host: WidgetHost): S
     place,
     conditions: api.readCachedResource(conditionsResource)?.data ?? null,
   }))
-  const snapshot = buildSnapshot(items, { now: new Date(), deviceTimeZone: getDeviceTimeZone() })
+  const snapshot = buildSnapshot(items, {
+    now: api.clock.getNow(),
+    clockLagMs: api.clock.getLagMs(),
+    deviceTimeZone: getDeviceTimeZone(),
+  })
   try {
     host.writeSnapshotText(JSON.stringify(snapshot))
   } catch (error) {
