@@ -107,7 +107,8 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png' }],
+    // device/notifications.ts creates the channel.
+    ['expo-notifications', { icon: './assets/notification-icon.png', defaultChannel: 'alerts' }],
     [
       'react-native-maps',
       { androidGoogleMapsApiKey: androidMapsKey, iosGoogleMapsApiKey: iosMapsKey },
