@@ -5,7 +5,7 @@ import { parse as parseCsv } from 'csv-parse'
 import { z } from 'zod'
 import { isCovered } from '../../geo/coverage'
 import { describeValidationError } from '../../validation'
-import { decodeText, normalizeTerm, quoteExcerpt } from '../decode'
+import { decodeText, normalizeTerm, numericSchema, quoteExcerpt } from '../decode'
 import type { ProviderResponse, RejectedRecord } from '../types'
 import type { Hotspot, HotspotConfidence } from './types'
 
@@ -31,11 +31,9 @@ const CONFIDENCE_CLASSES: HotspotConfidence[] = ['low', 'nominal', 'high']
 const MIN_NOMINAL_PERCENT = 30
 const MIN_HIGH_PERCENT = 80
 
-const degreesSchema = z.string().min(1).transform(Number)
-
 const rowSchema = z.object({
-  latitude: degreesSchema.pipe(coordinatesSchema.shape.lat),
-  longitude: degreesSchema.pipe(coordinatesSchema.shape.lon),
+  latitude: numericSchema.pipe(coordinatesSchema.shape.lat),
+  longitude: numericSchema.pipe(coordinatesSchema.shape.lon),
   acq_date: z.iso.date(),
   acq_time: z
     .string()
@@ -86,7 +84,7 @@ function parseRow(row: unknown, now: Date): Hotspot | RejectedRecord {
 }
 
 function readColumns(text: string): string[] {
-  const [header] = text.slice(0, CHUNK_LENGTH).split('\n', 1)
+  const [header] = text.slice(0, CHUNK_LENGTH).split(/[\r\n]/, 1)
   const columns = header.split(',').map(normalizeTerm)
   const missingColumn = REQUIRED_COLUMNS.find((name) => !columns.includes(name))
   if (missingColumn) {
@@ -113,7 +111,7 @@ export async function decodeFirmsCsv(
     fromLine: 2,
     // The format has no quoting, so a stray quote must not swallow the rows after it.
     quote: false,
-    recordDelimiter: ['\r\n', '\n'],
+    recordDelimiter: ['\r\n', '\n', '\r'],
     relaxColumnCount: true,
     skipRecordsWithEmptyValues: true,
     trim: true,

@@ -41,6 +41,7 @@ describe('rows', () => {
   test.each([
     ['a clean file', formatCsv({})],
     ['a byte order mark and CRLF', `\uFEFF${formatCsv({}).replaceAll('\n', '\r\n')}`],
+    ['CR line endings', formatCsv({}).replaceAll('\n', '\r')],
     ['upper case', formatCsv({}).toUpperCase()],
     ['spaces around fields', formatCsv({}).replaceAll(',', ' , ')],
     ['empty rows', `\n${formatCsv({})}\n,,,\n`],
