@@ -1,9 +1,16 @@
 import { expect, it } from 'vitest'
-import { isFinishedStatus, isTestTitle, parseWarningLevel } from './vocabulary'
+import { classifyIncident, isFinishedStatus, isTestTitle, parseWarningLevel } from './vocabulary'
 
 it.each(['Watch and Act', 'WATCH & ACT', ' watch_and_act '])('reads the level "%s"', (text) => {
   expect(parseWarningLevel(text)).toBe('watchAndAct')
 })
+
+it.each(['Crop Fire', 'Heath Fire', 'FIRE PLANTATION', 'Peat Fire'])(
+  'keeps a "%s" as a vegetation fire',
+  (type) => {
+    expect(classifyIncident(type).kind).toBe('incident')
+  },
+)
 
 it.each(['Safe', 'COMPLETE', 'finished', 'Out', 'Out / Completed'])(
   'treats "%s" as finished',

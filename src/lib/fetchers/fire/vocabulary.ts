@@ -15,7 +15,7 @@ export const PLANNED_BURN: Classification = { kind: 'plannedBurn', warningLevel:
 
 type Hazard = 'vegetationFire' | 'otherFire' | 'burn' | 'notFire' | 'unknown'
 
-const VEGETATION = '\\b(bush|grass|scrub|stubble|vegetation|forest|wild)'
+const VEGETATION = '\\b(bush|grass|scrub|stubble|crop|heath|peat|plantation|vegetation|forest|wild)'
 const OTHER_HAZARDS = [
   'flood|storm|cyclone|weather|wind|heat|tsunami|earthquake|landslide|tree|damage|power line',
   'hazmat|hazardous|chemical|leak|spill|smoke|algae|water|animal|shark|medical|ambulance',
