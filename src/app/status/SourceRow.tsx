@@ -1,6 +1,8 @@
 import { SOURCE_STATUS_LABELS, formatAge, formatCount, type Source } from '@southerly/core'
 import type { ReactNode } from 'react'
 
+const STATUS_LABELS = { ...SOURCE_STATUS_LABELS, incomplete: 'Incomplete' }
+
 function describeTimes({ cadenceMinutes, lastSuccessAt, newestItemAt }: Source, now: Date): string {
   const phrases = [
     cadenceMinutes === 1 ? 'Due every minute' : `Due every ${cadenceMinutes} min`,
@@ -23,20 +25,21 @@ function listProblems(source: Source, now: Date): string[] {
     )
   }
   if (source.lastError !== null) problems.push(`The last check failed: ${source.lastError}`)
+  if (source.isIncomplete) problems.push('Some of its data is missing.')
   if (source.rejectedCount > 0) {
-    const prefix = source.isIncomplete ? 'Incomplete. ' : ''
-    problems.push(`${prefix}${formatCount(source.rejectedCount, 'record')} could not be read.`)
+    problems.push(`${formatCount(source.rejectedCount, 'record')} could not be read.`)
   }
   return problems
 }
 
 export function SourceRow({ source, now }: { source: Source; now: Date }): ReactNode {
+  const status = source.status === 'ok' && source.isIncomplete ? 'incomplete' : source.status
   return (
     <article className="row">
       <div className="row-heading">
         <h3>{source.name}</h3>
-        <span className="pill" data-status={source.status}>
-          {SOURCE_STATUS_LABELS[source.status]}
+        <span className="pill" data-status={status}>
+          {STATUS_LABELS[status]}
         </span>
       </div>
       {listProblems(source, now).map((problem) => (

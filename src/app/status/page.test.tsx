@@ -1,7 +1,7 @@
 import { renderToStaticMarkup } from 'react-dom/server'
 import { expect, test } from 'vitest'
 import { getApiDatabase } from '@/lib/api/database'
-import { recordPollFailure } from '@/lib/db/source-states'
+import { recordPollFailure, recordPollSuccess } from '@/lib/db/source-states'
 import { storePollSuccess } from '../../../test/support/api-data'
 import { setUpTestDatabase } from '../../../test/support/database'
 import StatusPage from './page'
@@ -22,6 +22,23 @@ test("shows a provider's error as text", async () => {
   await recordPollFailure(database.sql, 'nsw-fires', 'Unexpected <script>', new Date())
 
   expect(await renderPage()).toContain('The last check failed: Unexpected &lt;script&gt;')
+})
+
+async function storeIncompletePoll(sourceId) {
+  const summary = { builtAt: null, newestItemAt: null, rejectedCount: 0, isIncomplete: true }
+  await recordPollSuccess(database.sql, sourceId, summary, new Date())
+}
+
+test('says that a source is incomplete although no record was rejected', async () => {
+  await storeIncompletePoll('hotspots')
+
+  expect(await renderPage()).toContain('>Incomplete<')
+})
+
+test('does not count an incomplete source as up to date', async () => {
+  await storeIncompletePoll('nsw-fires')
+
+  expect(await renderPage()).toContain('0 of 24 sources up to date.')
 })
 
 test('says that all data is unavailable without a database', async () => {

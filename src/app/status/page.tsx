@@ -29,7 +29,9 @@ async function loadSources(now: Date): Promise<Source[] | null> {
 
 function describeSources(sources: Source[] | null): string {
   if (sources === null) return 'The server cannot read its database, so all data is unavailable.'
-  const currentCount = sources.filter(({ status }) => status === 'ok').length
+  const currentCount = sources.filter(
+    (source) => source.status === 'ok' && !source.isIncomplete,
+  ).length
   return `${currentCount} of ${sources.length} sources up to date.`
 }
 
