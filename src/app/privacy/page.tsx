@@ -69,9 +69,10 @@ export default function PrivacyStatement(): ReactNode {
       <section className="card">
         <h2>What it does not store</h2>
         <p>
-          Places that you save but do not watch are kept on your phone only. To show a place or your
-          current location, the app sends its coordinates to the server, which answers without
-          storing them.
+          Places that you save but do not watch are kept on your phone only. To show a place, your
+          current location or the map, the app sends the coordinates or the area to the server, with
+          its random identifier. It also does this in the background to refresh widgets. The server
+          answers without storing them.
         </p>
         <p>The app reads your location only while it is open, and only if you allow it.</p>
         <p>The server’s logs hold no identifiers, push tokens, coordinates or place names.</p>
