@@ -13,6 +13,8 @@ export function parseCaptureTime(filePath: string): Date | null {
 
 /** Reads a saved response, with the size limit of a live one. */
 export async function readCapture(filePath: string): Promise<Uint8Array> {
-  assertWithinSizeLimit((await stat(filePath)).size)
+  const stats = await stat(filePath)
+  if (stats.isDirectory()) throw new Error(`Expected a file, but ${filePath} is a directory`)
+  assertWithinSizeLimit(stats.size)
   return readFile(filePath)
 }

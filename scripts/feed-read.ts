@@ -22,11 +22,25 @@ function parseNear(text: string): Coordinates {
   return coordinates
 }
 
+interface CommandLine {
+  values: { near?: string; help?: boolean }
+  positionals: string[]
+}
+
+function parseCommandLine(): CommandLine {
+  try {
+    return parseArgs({
+      options: { near: { type: 'string' }, help: { type: 'boolean' } },
+      allowPositionals: true,
+    })
+  } catch (cause) {
+    const [firstSentence] = (cause as Error).message.split(/\.\s/)
+    throw new Error(`${firstSentence}. ${USAGE}`, { cause })
+  }
+}
+
 await runCommand(async () => {
-  const { values, positionals } = parseArgs({
-    options: { near: { type: 'string' }, help: { type: 'boolean' } },
-    allowPositionals: true,
-  })
+  const { values, positionals } = parseCommandLine()
   if (values.help) return console.log(USAGE)
   const [sourceId, ...filePaths] = positionals
   if (!sourceId) throw new Error(USAGE)

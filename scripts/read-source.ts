@@ -43,6 +43,13 @@ async function runFetcher(input: NationalSourceInput): Promise<SourceOutput> {
   if (source.kind === 'forecast' || source.kind === 'hotspots') return readNationalSource(input)
 
   const { builtAt, events, rejected } = await FIRE_FETCHERS[source.id](context)
+  // A file of another source can have the same root shape, but none of its records has a key.
+  const hasNoKey = rejected.length > 0 && rejected.every(({ feedKey }) => feedKey === null)
+  if (events.length === 0 && hasNoKey) {
+    throw new Error(
+      `Expected records of ${source.id}, but ${rejected.length} had no identifier (${rejected[0].reason})`,
+    )
+  }
   return {
     builtAt,
     events: events.map((event) => ({

@@ -84,6 +84,29 @@ describe('feed:read', () => {
     expect(stderr).toContain('--near must be latitude,longitude')
   })
 
+  test('--near without an equals sign exits 1 with the usage on one line', async () => {
+    expect(
+      await runNpmScript('feed:read', ['nsw-fires', 'unused.json', '--near', '-33.6,150.3']),
+    ).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringMatching(/^Option '--near'.*--near=lat,lon\]$/),
+    })
+  })
+
+  test("another source's file is refused", async () => {
+    await expect(readFiles('vic-fires', { [FIRE_PATH]: FIRE_CAPTURE })).rejects.toThrow(
+      'Expected records of vic-fires',
+    )
+  })
+
+  test('a directory in place of a file is named', async () => {
+    const { directory } = await writeFiles({})
+
+    await expect(readSavedSource(getSource('nsw-fires'), [directory], null)).rejects.toThrow(
+      `${directory} is a directory`,
+    )
+  })
+
   test('with no file it requests the configured address', async () => {
     const server = await startProviderServer(new Scenario(), AIR_STAND_INS)
     onTestFinished(server.close)
