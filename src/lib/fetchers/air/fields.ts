@@ -1,8 +1,7 @@
-import { format } from 'date-fns/format'
 import { isValid } from 'date-fns/isValid'
-import { parse } from 'date-fns/parse'
 import { parseISO } from 'date-fns/parseISO'
 import { z } from 'zod'
+import { AUSTRALIA_BOUNDS } from '../australia-bounds'
 import { collapseWhitespace, normalizeTerm, numericSchema, quoteExcerpt } from '../decode'
 
 /** The networks report in standard time all year, so none of these follows daylight saving. */
@@ -13,9 +12,9 @@ export const WESTERN_OFFSET = '+08:00'
 /** Matches µg/m³ in the output of `compactLabel`. */
 export const MICROGRAM_UNIT_PATTERN = /(?:[μu]|&micro;)g\/m(?:\^?3|&sup3;)/
 
-/** The ranges cover Australia with its external territories, and exclude 0,0 and swapped axes. */
-export const latitudeSchema = numericSchema.pipe(z.number().min(-55).max(-9))
-export const longitudeSchema = numericSchema.pipe(z.number().min(96).max(169))
+const [WEST, SOUTH, EAST, NORTH] = AUSTRALIA_BOUNDS
+export const latitudeSchema = numericSchema.pipe(z.number().min(SOUTH).max(NORTH))
+export const longitudeSchema = numericSchema.pipe(z.number().min(WEST).max(EAST))
 
 /** A station's name or id, without control characters. */
 export const labelSchema = z
@@ -61,19 +60,4 @@ export function parseIsoTime(text: string, defaultOffset: string): Date | null {
   if (!match) return null
   const instant = parseISO(match[1] ? isoText : isoText + defaultOffset)
   return isValid(instant) ? instant : null
-}
-
-function convertFormat(text: string, patterns: string[], outputPattern: string): string | null {
-  const parsed = patterns.map((pattern) => parse(text, pattern, 0)).find(isValid)
-  return parsed ? format(parsed, outputPattern) : null
-}
-
-/**
- * Parses a day-first date and a clock time at `offset`. They are parsed separately, because the
- * server's own zone may skip that time on that date.
- */
-export function parseLocalTime(date: string, clock: string, offset: string): Date | null {
-  const isoDate = convertFormat(date, ['d/M/yyyy', 'd/MMMM/yyyy'], 'yyyy-MM-dd')
-  const isoClock = convertFormat(clock, ['h:mma', 'H:mm'], 'HH:mm')
-  return isoDate && isoClock ? parseIsoTime(`${isoDate}T${isoClock}`, offset) : null
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { decodeXml, normalizeTerm, quoteExcerpt } from '../decode'
+import { parseFeedTime } from '../time'
 import type { AirFetchResult, FetchContext } from '../types'
 import { AirCollector, type Station } from './collector'
 import {
@@ -8,7 +9,6 @@ import {
   compactLabel,
   parseCellValue,
   parseIsoTime,
-  parseLocalTime,
 } from './fields'
 import { extractHtmlContent, type Table } from './html-tables'
 
@@ -44,7 +44,7 @@ function findTime(text: string): Date | null {
   const match = /(\d\d?\/\d\d?\/\d{4})\s+(\d\d?:\d\d)(?::\d\d)?\s*([ap]m)?/i.exec(text)
   if (!match) return null
   const [, date, clock, meridiem = ''] = match
-  return parseLocalTime(date, clock + meridiem, CENTRAL_OFFSET)
+  return parseFeedTime(`${date} ${clock}${meridiem}`, CENTRAL_OFFSET)
 }
 
 function collectTable([header, ...rows]: Table, title: string, collector: AirCollector): void {

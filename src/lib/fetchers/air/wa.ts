@@ -1,14 +1,9 @@
 import { addMinutes } from 'date-fns/addMinutes'
 import { decodeText, normalizeTerm, quoteExcerpt } from '../decode'
+import { parseFeedTime } from '../time'
 import type { AirFetchResult, FetchContext } from '../types'
 import { AirCollector } from './collector'
-import {
-  compactLabel,
-  MICROGRAM_UNIT_PATTERN,
-  parseCellValue,
-  parseLocalTime,
-  WESTERN_OFFSET,
-} from './fields'
+import { compactLabel, MICROGRAM_UNIT_PATTERN, parseCellValue, WESTERN_OFFSET } from './fields'
 import { extractHtmlContent, type Table } from './html-tables'
 import { WA_STATIONS } from './wa-stations'
 
@@ -46,7 +41,7 @@ function listStationSections(tables: Table[]): StationSection[] {
 /** Returns the start of the first day that `text` names, such as "8 January 2027" or "08/01/2027". */
 function findDayStart(text: string): Date | null {
   const match = DATE_PATTERN.exec(text)
-  return match && parseLocalTime(match.slice(1).join('/'), '00:00', WESTERN_OFFSET)
+  return match && parseFeedTime(match.slice(1).join('/'), WESTERN_OFFSET)
 }
 
 function getPageDayStart(pageText: string): Date {

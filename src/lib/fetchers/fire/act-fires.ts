@@ -1,11 +1,11 @@
 import { z } from 'zod'
 import { computeRadiusBounds } from '../../geo/sphere'
 import { decodeJson, normalizeTerm } from '../decode'
+import { parseFeedTime } from '../time'
 import type { FetchContext, FireFetchResult } from '../types'
 import { createTextFieldsSchema } from './fields'
 import { buildPoint } from './geometry'
 import { formatLabelledLines, formatTitle, splitHeadline } from './text'
-import { parseFeedTime } from './time'
 import { translateItems, type FireDetails, type FireFeed } from './translate'
 import {
   classifyIncident,

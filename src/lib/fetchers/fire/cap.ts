@@ -1,9 +1,9 @@
 import { z } from 'zod'
 import { normalizeTerm } from '../decode'
+import { parseFeedTime } from '../time'
 import { createTextFieldsSchema, textSchema } from './fields'
 import { buildCollection, buildPoint, parseLatLonPolygon } from './geometry'
 import { convertHtmlToText, joinParagraphs } from './text'
-import { parseFeedTime } from './time'
 import type { FireDetails } from './translate'
 
 /** The elements that the Common Alerting Protocol (CAP) allows more than once. */

@@ -1,8 +1,6 @@
 import type { Geometry, GeometryPart, Position } from '@southerly/core'
-import type { BoundingBox } from '../../geo/sphere'
+import { AUSTRALIA_BOUNDS } from '../australia-bounds'
 
-/** Australia with its seas, from the Cocos Islands to Norfolk Island and Macquarie Island. */
-const AUSTRALIA_BOUNDS: BoundingBox = [96, -56, 169, -8]
 const MIN_CLOSED_RING_LENGTH = 4
 
 export interface NormalizedGeometry {

@@ -1,9 +1,9 @@
 import { z } from 'zod'
 import { decodeJson, normalizeTerm } from '../decode'
+import { parseFeedTime } from '../time'
 import type { FetchContext, FireFetchResult } from '../types'
 import { createTextFieldsSchema, featureCollectionSchema, uncheckedSchema } from './fields'
 import { convertHtmlToText, formatTitle } from './text'
-import { parseFeedTime } from './time'
 import { translateItems, type FireDetails, type FireFeed } from './translate'
 import {
   classifyIncident,

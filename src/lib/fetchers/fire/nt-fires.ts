@@ -1,10 +1,10 @@
 import { getLevelRank } from '@southerly/core'
 import { z } from 'zod'
 import { decodeJson, normalizeTerm } from '../decode'
+import { parseFeedTime } from '../time'
 import type { FetchContext, FireFetchResult } from '../types'
 import { createTextFieldsSchema, featureCollectionSchema, uncheckedSchema } from './fields'
 import { formatTitle, joinParagraphs } from './text'
-import { parseFeedTime } from './time'
 import { translateItems, type FireDetails, type FireFeed } from './translate'
 import {
   classifyIncident,

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { decodeXml, normalizeTerm } from '../decode'
+import { parseFeedTime } from '../time'
 import type { FetchContext, FireFetchResult } from '../types'
 import {
   CAP_REPEATED_ELEMENTS,
@@ -12,7 +13,6 @@ import {
 } from './cap'
 import { textSchema, uncheckedSchema } from './fields'
 import { formatTitle, splitHeadline } from './text'
-import { parseFeedTime } from './time'
 import { translateItems, type FireDetails, type FireFeed } from './translate'
 import {
   classifyWarning,

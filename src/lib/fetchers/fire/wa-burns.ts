@@ -1,10 +1,10 @@
 import { z } from 'zod'
 import { decodeJson } from '../decode'
+import { parseFeedTime } from '../time'
 import type { FetchContext, FireFetchResult } from '../types'
 import { createTextFieldsSchema, featureCollectionSchema, uncheckedSchema } from './fields'
 import { buildPoint } from './geometry'
 import { formatLabelledLines, formatTitle } from './text'
-import { parseFeedTime } from './time'
 import { translateItems, type FireDetails, type FireFeed } from './translate'
 import { PLANNED_BURN } from './vocabulary'
 

@@ -1,9 +1,9 @@
 import { z } from 'zod'
 import { decodeXml } from '../decode'
+import { parseFeedTime } from '../time'
 import type { FetchContext, FireFetchResult } from '../types'
 import { createTextFieldsSchema, textSchema } from './fields'
 import { buildCollection, buildPoint, parseLatLonPolygon } from './geometry'
-import { parseFeedTime } from './time'
 import { translateItems, type FireDetails, type FireFeed } from './translate'
 
 const TIME_ZONE = 'Australia/Perth'

@@ -1,7 +1,7 @@
 import { tzOffset } from '@date-fns/tz'
 import { MINUTE_MS } from '@southerly/core'
 import { parseISO } from 'date-fns/parseISO'
-import { collapseWhitespace } from '../decode'
+import { collapseWhitespace } from './decode'
 
 const EPOCH_MILLISECONDS_PATTERN = /^\d{12,13}$/
 const EXPLICIT_OFFSET_PATTERN = /:\d\d(\.\d+)? ?(Z|GMT|UTC|[+-]\d\d:?\d\d)$/
@@ -44,8 +44,9 @@ function parseTimestamp(text: string, timeZone: string): number {
 }
 
 /**
- * Parses ISO 8601, RFC 822, epoch milliseconds or a day-first date. `timeZone` applies when `text`
- * has no offset. Returns null if `text` is unreadable or the year is implausible.
+ * Parses ISO 8601, RFC 822, epoch milliseconds or a day-first date. `timeZone`, an IANA zone or a
+ * fixed offset, applies when `text` has no offset.
+ * Returns null if `text` is unreadable or the year is implausible.
  */
 export function parseFeedTime(text: string, timeZone: string): Date | null {
   const normalizedText = collapseWhitespace(text).toUpperCase().replace(WEEKDAY_PATTERN, '')
