@@ -1,7 +1,7 @@
 import { JsonBody } from './json-body'
 import { requiresGzipBody } from './precompress'
 
-function isNotModified(request: Request, opaqueTag: string): boolean {
+export function isNotModified(request: Request, opaqueTag: string): boolean {
   const isRead = request.method === 'GET' || request.method === 'HEAD'
   return isRead && (request.headers.get('If-None-Match') ?? '').includes(opaqueTag)
 }

@@ -1,4 +1,4 @@
-import type { Coordinates, FireDetail } from '@southerly/core'
+import { getBoundsCenter, type Coordinates, type FireDetail } from '@southerly/core'
 import { LRUCache } from 'lru-cache'
 import type { Database } from '../db/client'
 import { selectFireEventsByIds, selectFireRevisions } from '../db/fire-events'
@@ -21,8 +21,7 @@ async function loadDetail(sql: Database, id: string): Promise<CachedDetail | und
   if (!fire) return undefined
 
   const { event, preparedGeometry } = fire
-  const [west, south, east, north] = preparedGeometry.bounds
-  const { timeZone } = findStateAndTimeZone({ lat: (south + north) / 2, lon: (west + east) / 2 })
+  const { timeZone } = findStateAndTimeZone(getBoundsCenter(preparedGeometry.bounds))
   const revisions = await selectFireRevisions(sql, id)
   return { detail: { ...event, timeZone, revisions }, preparedGeometry }
 }

@@ -1,4 +1,4 @@
-import type { Coordinates, FireEvent } from '@southerly/core'
+import type { Bounds, Coordinates, FireEvent } from '@southerly/core'
 import Flatbush from 'flatbush'
 import type { Transaction } from '../db/client'
 import {
@@ -14,7 +14,7 @@ import {
   type Proximity,
 } from '../geo/distance'
 import { simplifyGeometry } from '../geo/simplify'
-import { computeRadiusBounds, type BoundingBox } from '../geo/sphere'
+import { computeRadiusBounds } from '../geo/sphere'
 import { createDatasetCache } from './dataset-cache'
 
 /** Events per query. Other requests run between batches. */
@@ -36,7 +36,7 @@ export interface FireMatch extends Proximity {
 export interface FireIndex {
   findById(id: string): IndexedFire | undefined
   /** Returns the events whose bounding box intersects `bounds`. */
-  findInBounds(bounds: BoundingBox): IndexedFire[]
+  findInBounds(bounds: Bounds): IndexedFire[]
   /** The radius is inclusive. */
   findWithinRadius(origin: Coordinates, radiusKm: number): FireMatch[]
 }
@@ -58,7 +58,7 @@ function createFireIndex(fires: IndexedFire[]): FireIndex {
   for (const { preparedGeometry } of fires) tree.add(...preparedGeometry.bounds)
   tree.finish()
 
-  function findInBounds(bounds: BoundingBox): IndexedFire[] {
+  function findInBounds(bounds: Bounds): IndexedFire[] {
     return tree.search(...bounds).map((index) => fires[index])
   }
 

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto'
 import { FORECAST_HOUR_COUNT, HOUR_MS, floorToHour, type MapForecast } from '@southerly/core'
 import pLimit from 'p-limit'
 import { ApiError } from '../api/errors'
+import { isNotModified } from '../api/response'
 import type { ForecastGrid } from '../forecast/grid'
 import type { HeldForecast } from '../forecast/held-forecasts'
 import type { ImageParams } from './query-schemas'
@@ -74,7 +75,7 @@ export async function createImageResponse(
 
   const image = await getImage(grid, cells)
   const headers = { 'Cache-Control': cacheControl, ETag: image.etag }
-  return request.headers.get('If-None-Match')?.includes(image.etag)
+  return isNotModified(request, image.etag)
     ? new Response(null, { status: 304, headers })
     : new Response(image.bytes, { headers: { ...headers, 'Content-Type': 'image/png' } })
 }
