@@ -21,6 +21,10 @@ import {
 } from './widget-builders'
 
 jest.mock('react-native-maps', () => require('./react-native-maps-mock'))
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}))
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove: () => {} }),

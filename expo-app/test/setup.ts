@@ -1,4 +1,4 @@
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
 
-// The router's test library forces a mock of Reanimated, which the sheet and the sortable list cannot use.
+// The router's test library forces a mock of Reanimated, which the sortable list cannot use.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'))
