@@ -11,7 +11,7 @@ export function NoPlacesMessage({ message }: { message: string }): ReactNode {
         icon="location-outline"
         title="Add a place"
         message={message}
-        action={{ label: 'Choose a place', onPress: () => router.push('/search') }}
+        action={{ label: 'Choose a place', onPress: () => router.navigate('/search') }}
       />
     </View>
   )

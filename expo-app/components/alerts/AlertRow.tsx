@@ -34,7 +34,7 @@ export const AlertRow = memo(function AlertRow({ alert, isUnread }: AlertRowProp
   return (
     <Touchable
       accessibilityLabel={`${isUnread ? 'New. ' : ''}${alert.title}. ${age}. ${alert.body}`}
-      onPress={() => router.push(getAlertRoute(alert.eventId, alert.placeId))}
+      onPress={() => router.navigate(getAlertRoute(alert.eventId, alert.placeId))}
       style={styles.row}
     >
       <AlertIcon alert={alert} />

@@ -15,7 +15,7 @@ export function AlertsBell(): ReactNode {
       <IconButton
         icon="notifications-outline"
         accessibilityLabel={unreadCount > 0 ? `Alerts, ${unreadCount} unread` : 'Alerts'}
-        onPress={() => router.push('/alerts')}
+        onPress={() => router.navigate('/alerts')}
       />
       {unreadCount > 0 && (
         <View aria-hidden style={styles.badge}>

@@ -35,7 +35,7 @@ export function WatchLinkRow({ place, label = 'Notifications' }: WatchLinkRowPro
       detail={detail}
       accessibilityLabel={[label, statusLabel, detail].filter(Boolean).join(', ')}
       onPress={() =>
-        router.push({ pathname: '/place/[id]/notifications', params: { id: place.id } })
+        router.navigate({ pathname: '/place/[id]/notifications', params: { id: place.id } })
       }
     >
       <AppText color={COLORS.muted} style={styles.status}>

@@ -46,7 +46,7 @@ export const FireRow = memo(function FireRow({
   return (
     <Touchable
       accessibilityLabel={spokenParts.filter(Boolean).join('. ')}
-      onPress={() => router.push({ pathname: '/fire/[id]', params: { id: fire.id, placeId } })}
+      onPress={() => router.navigate({ pathname: '/fire/[id]', params: { id: fire.id, placeId } })}
       style={styles.row}
     >
       <View style={styles.topLine}>

@@ -71,7 +71,7 @@ export const PlaceCard = memo(function PlaceCard({
   return (
     <Touchable
       accessibilityLabel={[title, ...sentences].join('. ')}
-      onPress={() => router.push({ pathname: '/place/[id]', params: { id: place.id } })}
+      onPress={() => router.navigate({ pathname: '/place/[id]', params: { id: place.id } })}
     >
       <Card>
         <CardHeader icon={place.isCurrentLocation ? 'navigate' : 'location'} title={title}>

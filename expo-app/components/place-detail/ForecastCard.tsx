@@ -63,7 +63,9 @@ export function ForecastCard({ placeId, series, threshold, time }: ForecastCardP
       <LinkRow
         icon="git-compare-outline"
         label="Compare forecasts"
-        onPress={() => router.push({ pathname: '/place/[id]/forecast', params: { id: placeId } })}
+        onPress={() =>
+          router.navigate({ pathname: '/place/[id]/forecast', params: { id: placeId } })
+        }
       />
     </Card>
   )

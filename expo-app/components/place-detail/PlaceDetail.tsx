@@ -80,7 +80,9 @@ export function PlaceDetail({ place }: { place: Place }): ReactNode {
           <LinkRow
             icon="create-outline"
             label="Edit place"
-            onPress={() => router.push({ pathname: '/place/[id]/edit', params: { id: place.id } })}
+            onPress={() =>
+              router.navigate({ pathname: '/place/[id]/edit', params: { id: place.id } })
+            }
           />
         </RowGroup>
         <AppText variant="caption" color={COLORS.muted} style={styles.note}>

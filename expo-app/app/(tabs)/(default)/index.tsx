@@ -18,7 +18,7 @@ export default function HomeRoute(): ReactNode {
           <IconButton
             icon="add"
             accessibilityLabel="Add a place"
-            onPress={() => router.push('/search')}
+            onPress={() => router.navigate('/search')}
           />
         </>
       }

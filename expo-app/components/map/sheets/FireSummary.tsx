@@ -41,7 +41,7 @@ export function FireSummary({ fire, placeId }: { fire: MapFire; placeId?: string
       <Button
         label="View details"
         onPress={() =>
-          router.push({
+          router.navigate({
             pathname: '/fire/[id]',
             params: { id: fire.id, ...(placeId && { placeId }) },
           })

@@ -38,7 +38,7 @@ export function PlaceSummary({ place }: { place: Place }): ReactNode {
       <RefreshFailureNote state={state} />
       <Button
         label="View place"
-        onPress={() => router.push({ pathname: '/place/[id]', params: { id: place.id } })}
+        onPress={() => router.navigate({ pathname: '/place/[id]', params: { id: place.id } })}
       />
     </>
   )
