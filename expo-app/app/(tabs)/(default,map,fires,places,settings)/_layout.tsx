@@ -16,6 +16,15 @@ const ANCHOR_ROUTE_NAMES = Object.values(unstable_settings).map(({ anchor }) => 
 export default function TabStackLayout(): ReactNode {
   return (
     <Stack
+      screenListeners={({ route, navigation }) => ({
+        // A link to a tab's first screen pushes a second copy if the tab has a detail screen open.
+        focus: () => {
+          const isPushedAnchor =
+            ANCHOR_ROUTE_NAMES.includes(route.name) &&
+            navigation.getState().routes[0].key !== route.key
+          if (isPushedAnchor) navigation.reset({ routes: [route] })
+        },
+      })}
       screenOptions={({ route }) => ({
         title: '',
         headerShown: !ANCHOR_ROUTE_NAMES.includes(route.name),
