@@ -66,8 +66,10 @@ export function PlaceForm({
 
   // Navigates after the render in which `usePreventRemove` stops blocking.
   useEffect(() => {
-    if (isSaved) router.dismissAll()
-  }, [isSaved])
+    if (!isSaved) return
+    if (mode === 'add') router.dismissAll()
+    else router.back()
+  }, [isSaved, mode])
 
   const submitForm = handleSubmit(async (values) => setIsSaved(await onSave(values)))
 
