@@ -28,6 +28,7 @@ interface WatchControls extends Pick<PlaceFormValues, 'point'> {
 interface PlaceFormProps {
   /** In `add` mode the name follows the location until the user types one. */
   mode: 'add' | 'edit'
+  /** A field follows these, as they change on another screen, until the user edits it. */
   defaultValues: PlaceFormValues
   /** Shown above the fields. */
   notice?: ReactNode
@@ -48,7 +49,8 @@ export function PlaceForm({
   const navigation = useNavigation()
   const headerHeight = useHeaderHeight()
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
-    defaultValues,
+    values: defaultValues,
+    resetOptions: { keepDirtyValues: true },
     mode: 'onChange',
     resolver: zodResolver(placeFormSchema),
   })
