@@ -162,7 +162,8 @@ test('every capital shows a reading, three forecast peaks and fires on the real 
 
   for (const { name } of capitals) {
     const card = app.getPlaceCard(name)
-    await expect(card).toContainText(/PM2\.5 at .*\d+ fires? within 50 km/)
+    await expect(card).toContainText('PM2.5 at ')
+    await expect(card).toContainText(/\d+ fires? within 50 km/)
     await expect(card.getByText(/^(Good|Fair|Poor|Very poor|Extremely poor)$/)).toHaveCount(4)
   }
 })

@@ -7,16 +7,13 @@ import {
 } from '@southerly/core'
 import { router } from 'expo-router'
 import { memo, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { COLORS, SPACING } from '@/constants/theme'
 import type { RequestFailure } from '@/lib/api/client'
 import { useTimeContext } from '@/lib/contexts/ClockContext'
 import { AirOverview } from '../air/AirOverview'
 import { Card, CardBody, CardHeader, Separator } from '../Card'
-import { FireOverview } from '../fires/FireOverview'
+import { FireOverviewRow } from '../fires/FireOverviewRow'
 import { PeakTiles } from '../forecast/PeakTiles'
 import { FreshnessPill } from '../FreshnessPill'
-import { Icon } from '../Icon'
 import { OUTSIDE_COVERAGE_STATUS, describeFailure } from '../ResourceView'
 import { SkeletonBody } from '../Skeleton'
 import { StatusMessage, type StatusMessageProps } from '../StatusMessage'
@@ -29,20 +26,21 @@ interface PlaceCardProps {
   failure: RequestFailure | null
 }
 
+/** A warning comes first, as it does in the spoken label. */
 function ConditionsContent({ summary }: { summary: ConditionsSummary }): ReactNode {
+  const airSection = (
+    <CardBody>
+      <AirOverview air={summary.air} />
+      <PeakTiles forecasts={summary.forecasts} />
+    </CardBody>
+  )
+  const fireSection = <FireOverviewRow fires={summary.fires} />
+  const hasWarning = summary.fires.highestLevel !== 'none'
   return (
     <>
-      <CardBody>
-        <AirOverview air={summary.air} />
-        <PeakTiles forecasts={summary.forecasts} />
-      </CardBody>
+      {hasWarning ? fireSection : airSection}
       <Separator />
-      <View style={styles.fireRow}>
-        <View style={styles.fireOverview}>
-          <FireOverview fires={summary.fires} />
-        </View>
-        <Icon name="chevron-forward" color={COLORS.muted} />
-      </View>
+      {hasWarning ? airSection : fireSection}
     </>
   )
 }
@@ -83,15 +81,4 @@ export const PlaceCard = memo(function PlaceCard({
       </Card>
     </Touchable>
   )
-})
-
-const styles = StyleSheet.create({
-  fireRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  fireOverview: { flex: 1 },
 })

@@ -6,11 +6,9 @@ import {
 } from '@southerly/core'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { COLORS, SPACING, WARNING_COLORS } from '@/constants/theme'
+import { COLORS, WARNING_COLORS } from '@/constants/theme'
 import { Card } from '../Card'
-import { FireOverview } from '../fires/FireOverview'
-import { Icon } from '../Icon'
+import { FireOverviewRow } from '../fires/FireOverviewRow'
 import { Touchable } from '../Touchable'
 
 interface FireBannerProps {
@@ -33,17 +31,9 @@ export function FireBanner({ placeId, conditions, time }: FireBannerProps): Reac
         router.navigate({ pathname: '/fires', params: { placeId, radiusKm: conditions.radiusKm } })
       }
     >
-      <Card style={[styles.banner, { borderColor }]}>
-        <View style={styles.overview}>
-          <FireOverview fires={fires} />
-        </View>
-        <Icon name="chevron-forward" color={COLORS.muted} />
+      <Card style={{ borderWidth: 1, borderColor }}>
+        <FireOverviewRow fires={fires} />
       </Card>
     </Touchable>
   )
 }
-
-const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md, borderWidth: 1 },
-  overview: { flex: 1 },
-})
