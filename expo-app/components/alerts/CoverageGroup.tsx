@@ -52,27 +52,23 @@ export function CoverageGroup({ place }: { place: Place }): ReactNode {
   const conditionsState = useConditions(place)
   const { now } = useTimeContext()
   return (
-    <>
-      <RowGroup title="Am I actually covered?">
-        <CheckRow {...checkWatch(watchStatus, confirmedAt, now)} />
-        <CheckRow {...checkPermission(permission)} />
-        <CheckRow {...checkPush(pushStatus)} />
-        <TestAlertButton placeId={place.id} />
-      </RowGroup>
-      <RowGroup
-        title="Sources for this watch"
-        footer="Alerts come only from what these sources publish, and can be late or missed."
-      >
-        <ResourceView state={conditionsState} subject="Source status">
-          {(conditions) =>
-            conditions.isCovered ? (
-              <SourceChecks placeId={place.id} conditions={conditions} />
-            ) : (
-              <StatusMessage {...OUTSIDE_COVERAGE_STATUS} />
-            )
-          }
-        </ResourceView>
-      </RowGroup>
-    </>
+    <RowGroup
+      title="Am I actually covered?"
+      footer="Alerts come only from what these sources publish, and can be late or missed."
+    >
+      <CheckRow {...checkWatch(watchStatus, confirmedAt, now)} />
+      <CheckRow {...checkPermission(permission)} />
+      <CheckRow {...checkPush(pushStatus)} />
+      <ResourceView state={conditionsState} subject="Source status">
+        {(conditions) =>
+          conditions.isCovered ? (
+            <SourceChecks placeId={place.id} conditions={conditions} />
+          ) : (
+            <StatusMessage {...OUTSIDE_COVERAGE_STATUS} />
+          )
+        }
+      </ResourceView>
+      <TestAlertButton placeId={place.id} />
+    </RowGroup>
   )
 }
