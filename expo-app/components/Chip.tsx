@@ -3,41 +3,43 @@ import { StyleSheet, View } from 'react-native'
 import { COLORS, CORNER_RADII, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme'
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
-import { Touchable, type TouchableProps } from './Touchable'
+import { Touchable } from './Touchable'
 
-interface ChipProps extends Pick<TouchableProps, 'onPress' | 'disabled' | 'style'> {
+/** Leaves part of the next chip in view beside a long place name. */
+const MAX_WIDTH = 240
+
+interface ChipProps {
   label: string
-  /** `radio` for one of a set (wrap the set in a `radiogroup`), `checkbox` for a toggle. */
-  role: 'radio' | 'checkbox'
   isSelected: boolean
   icon?: IconName
-  count?: number | string
-  /** Defaults to the visible text. */
-  accessibilityLabel?: string
+  /** Shares the width of its row with the other chips. */
+  isStretched?: boolean
+  onPress(): void
 }
 
+/** One option of a `radiogroup`. */
 export function Chip({
   label,
   isSelected,
   icon,
-  count,
-  accessibilityLabel,
-  style,
-  ...touchableProps
+  isStretched = false,
+  onPress,
 }: ChipProps): ReactNode {
   const color = isSelected ? COLORS.onLight : COLORS.muted
-  const text = count === undefined ? label : `${label} ${count}`
   return (
     <Touchable
-      accessibilityLabel={accessibilityLabel ?? text}
+      role="radio"
+      accessibilityLabel={label}
       aria-checked={isSelected}
-      style={[styles.touchArea, style]}
-      {...touchableProps}
+      onPress={onPress}
+      style={[styles.touchArea, isStretched && styles.stretchedTouchArea]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[styles.chip, isStretched && styles.stretchedChip, isSelected && styles.selected]}
+      >
         {icon && <Icon name={icon} size={15} color={color} />}
         <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
-          {text}
+          {label}
         </AppText>
       </View>
     </Touchable>
@@ -47,7 +49,7 @@ export function Chip({
 const styles = StyleSheet.create({
   touchArea: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: '100%',
+    maxWidth: MAX_WIDTH,
     justifyContent: 'center',
     paddingVertical: SPACING.xs,
   },
@@ -61,6 +63,8 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADII.pill,
     backgroundColor: COLORS.raised,
   },
+  stretchedTouchArea: { flexGrow: 1 },
+  stretchedChip: { paddingHorizontal: SPACING.sm },
   selected: { backgroundColor: COLORS.accent },
   label: { flexShrink: 1 },
 })

@@ -15,11 +15,10 @@ export function RadiusPicker({
       {RADII_KM.map((radiusKm) => (
         <Chip
           key={radiusKm}
-          role="radio"
           label={`${radiusKm} km`}
           isSelected={radiusKm === value}
           onPress={() => onChange(radiusKm)}
-          style={styles.chip}
+          isStretched
         />
       ))}
     </View>
@@ -28,5 +27,4 @@ export function RadiusPicker({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  chip: { flexGrow: 1 },
 })

@@ -6,13 +6,13 @@ import { SPACING } from '@/constants/theme'
 import { describeHiddenFires, partitionFires, type FireGroup } from '@/lib/fires/fire-groups'
 import { useNearbyFires } from '@/lib/fires/useNearbyFires'
 import { useUserData } from '@/lib/hooks/useUserData'
+import { PlacePicker } from '../PlacePicker'
 import { RadiusPicker } from '../RadiusPicker'
 import { TabScreen } from '../Screen'
 import { FireFreshnessPill } from './FireFreshnessPill'
 import { FireGroupToggles } from './FireGroupToggles'
 import { FireListStatus } from './FireListStatus'
 import { FireRowList } from './FireRowList'
-import { PlacePicker } from './PlacePicker'
 
 export function FiresScreen({ place, radiusKm }: { place: Place; radiusKm: RadiusKm }): ReactNode {
   const { places } = useUserData()
@@ -38,11 +38,14 @@ export function FiresScreen({ place, radiusKm }: { place: Place; radiusKm: Radiu
         state={state}
         filters={
           <>
-            <PlacePicker
-              places={places}
-              selectedId={place.id}
-              onChange={(placeId) => router.setParams({ placeId })}
-            />
+            <View style={styles.fullWidth}>
+              <PlacePicker
+                accessibilityLabel="Place"
+                places={places}
+                selectedId={place.id}
+                onChange={({ id }) => router.setParams({ placeId: id })}
+              />
+            </View>
             <RadiusPicker
               value={radiusKm}
               onChange={(selectedRadiusKm) => router.setParams({ radiusKm: selectedRadiusKm })}
@@ -68,4 +71,7 @@ export function FiresScreen({ place, radiusKm }: { place: Place; radiusKm: Radiu
   )
 }
 
-const styles = StyleSheet.create({ headerInset: { width: SPACING.sm } })
+const styles = StyleSheet.create({
+  headerInset: { width: SPACING.sm },
+  fullWidth: { marginHorizontal: -SPACING.lg },
+})

@@ -1,6 +1,6 @@
 import { doBoundsIntersect, type Bounds, type MapFeature } from '@southerly/core'
 import type { PropsWithChildren, ReactNode } from 'react'
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native'
+import { FlatList, StyleSheet, View } from 'react-native'
 import { AUSTRALIA_BOUNDS } from '@/constants/map'
 import { SPACING } from '@/constants/theme'
 import { useServices } from '@/lib/contexts/ServicesContext'
@@ -14,6 +14,7 @@ import { Separator } from '../Card'
 import { Chip } from '../Chip'
 import { IconButton } from '../IconButton'
 import { IconText } from '../IconText'
+import { PlacePicker } from '../PlacePicker'
 import { TabScreen } from '../Screen'
 import { SkeletonBody } from '../Skeleton'
 import { StatusMessage } from '../StatusMessage'
@@ -34,29 +35,18 @@ function AreaPicker({
   const { places } = useUserData()
   const { placeId } = navigation.focus
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
+    <PlacePicker
       accessibilityLabel="Area"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.areas}
+      places={places}
+      selectedId={placeId}
+      onChange={navigation.showPlace}
     >
       <Chip
-        role="radio"
         label="Australia"
         isSelected={!placeId && coversViewport(viewport, AUSTRALIA_BOUNDS)}
         onPress={navigation.showAustralia}
       />
-      {places.map((place) => (
-        <Chip
-          key={place.id}
-          role="radio"
-          label={place.name}
-          isSelected={place.id === placeId}
-          onPress={() => navigation.showPlace(place)}
-        />
-      ))}
-    </ScrollView>
+    </PlacePicker>
   )
 }
 
@@ -129,6 +119,5 @@ export function FeatureList({
 
 const styles = StyleSheet.create({
   explanation: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  areas: { gap: 6, paddingHorizontal: SPACING.lg },
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 })

@@ -104,11 +104,10 @@ export function ForecastPanel({ forecast, time, onChange }: ForecastPanelProps):
         {MODEL_IDS.map((modelId) => (
           <Chip
             key={modelId}
-            role="radio"
             label={MODEL_LABELS[modelId]}
             isSelected={modelId === model}
             onPress={() => onChange({ model: modelId })}
-            style={styles.model}
+            isStretched
           />
         ))}
       </View>
@@ -136,6 +135,5 @@ const styles = StyleSheet.create({
   },
   slider: { flex: 1, height: MIN_TOUCH_SIZE },
   models: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginBottom: SPACING.xs },
-  model: { flexGrow: 1 },
   note: { marginTop: SPACING.xs },
 })

@@ -2,22 +2,31 @@ import type { Place } from '@southerly/core'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { SPACING } from '@/constants/theme'
-import { Chip } from '../Chip'
+import { Chip } from './Chip'
 
 /** The width of the previous chip that stays visible, to show that the row scrolls. */
 const LEADING_INSET = 56
 
 interface PlacePickerProps {
   places: Place[]
-  selectedId: string
-  onChange(placeId: string): void
+  selectedId: string | undefined
+  accessibilityLabel: string
+  onChange(place: Place): void
+  /** Chips that come before the places. */
+  children?: ReactNode
 }
 
 /** One scrolling row of chips, which keeps the selected one in view. */
-export function PlacePicker({ places, selectedId, onChange }: PlacePickerProps): ReactNode {
+export function PlacePicker({
+  places,
+  selectedId,
+  accessibilityLabel,
+  onChange,
+  children,
+}: PlacePickerProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null)
   const [offsetsById, setOffsetsById] = useState<Record<string, number>>({})
-  const selectedOffset = offsetsById[selectedId] ?? 0
+  const selectedOffset = selectedId === undefined ? 0 : (offsetsById[selectedId] ?? 0)
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - LEADING_INSET) })
   }, [selectedOffset])
@@ -29,7 +38,8 @@ export function PlacePicker({ places, selectedId, onChange }: PlacePickerProps):
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
     >
-      <View role="radiogroup" accessibilityLabel="Place" style={styles.row}>
+      <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={styles.row}>
+        {children}
         {places.map((place) => (
           <View
             key={place.id}
@@ -38,11 +48,10 @@ export function PlacePicker({ places, selectedId, onChange }: PlacePickerProps):
             }
           >
             <Chip
-              role="radio"
               label={place.name}
               icon={place.isCurrentLocation ? 'navigate' : undefined}
               isSelected={place.id === selectedId}
-              onPress={() => onChange(place.id)}
+              onPress={() => onChange(place)}
             />
           </View>
         ))}
@@ -52,6 +61,6 @@ export function PlacePicker({ places, selectedId, onChange }: PlacePickerProps):
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  scrollView: { flexGrow: 0 },
   row: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.lg },
 })
