@@ -14,15 +14,15 @@ export function PlacesOverview(): ReactNode {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>()
   return (
     <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={SCREEN_CONTENT_STYLE}>
-      <CurrentLocationGroup />
-      <RowGroup>
-        <BrowseLinkRow />
-      </RowGroup>
       {places.length > 0 ? (
         <SavedPlaceList places={places} scrollViewRef={scrollViewRef} />
       ) : (
         <NoPlacesMessage message="Keep up to 20, such as home, work or where your family lives." />
       )}
+      <CurrentLocationGroup />
+      <RowGroup>
+        <BrowseLinkRow />
+      </RowGroup>
     </Animated.ScrollView>
   )
 }
