@@ -16,4 +16,5 @@ export const WORDING = {
   placeRemoved: 'Place removed',
   noLongerListed: 'No longer listed by the agency',
   notificationsOff: 'Notifications are off in system settings',
+  alertsInAppOnly: 'Alerts appear only in the app',
 } as const

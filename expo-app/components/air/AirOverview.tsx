@@ -5,6 +5,7 @@ import { COLORS, SPACING } from '@/constants/theme'
 import { AppText } from '../AppText'
 import type { IconName } from '../Icon'
 import { IconText } from '../IconText'
+import { NoticeText } from '../Notice'
 import { CategoryChip } from './CategoryChip'
 import { MonitorReadingRow } from './MonitorReadingRow'
 import { ReadingRing } from './ReadingRing'
@@ -42,11 +43,7 @@ export function AirOverview({ air }: { air: AirSummary }): ReactNode {
         </View>
       </View>
       {air.secondary && <MonitorReadingRow reading={air.secondary} />}
-      {air.notice !== null && (
-        <IconText icon="alert-circle" color={COLORS.text}>
-          {air.notice}
-        </IconText>
-      )}
+      {air.notice !== null && <NoticeText>{air.notice}</NoticeText>}
     </>
   )
 }

@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { COLORS } from '@/constants/theme'
+import { WORDING } from '@/constants/wording'
 import { WATCH_STATUS_LABELS } from '@/lib/alerts/coverage'
 import { useDelivery } from '@/lib/alerts/useDelivery'
 import { useWatchSettings } from '@/lib/hooks/useUserData'
@@ -17,7 +18,7 @@ interface WatchLinkRowProps {
 
 function describeWatch(settings: WatchSettings, isDeliveryBlocked: boolean): string | undefined {
   if (!settings.enabled) return undefined
-  if (isDeliveryBlocked) return 'Alerts appear only in the app'
+  if (isDeliveryBlocked) return WORDING.alertsInAppOnly
   const fires = settings.fireMode === 'all' ? 'Fires' : 'Warnings'
   return `${fires} within ${settings.radiusKm} km, PM2.5 above ${settings.pm25Threshold}`
 }

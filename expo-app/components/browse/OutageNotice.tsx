@@ -2,7 +2,7 @@ import type { Source, StateCode } from '@southerly/core'
 import type { ReactNode } from 'react'
 import { useTimeContext } from '@/lib/contexts/ClockContext'
 import { formatLastUpdate } from '@/lib/source-status'
-import { Row, RowGroup } from '../RowGroup'
+import { NoticeCard } from '../Notice'
 
 /** Renders nothing while the air source of `state` is available. */
 export function OutageNotice({
@@ -16,12 +16,6 @@ export function OutageNotice({
   const source = unavailableSources.find((candidate) => candidate.state === state)
   if (!source) return null
   return (
-    <RowGroup>
-      <Row
-        icon="alert-circle"
-        label={`${state} air data unavailable`}
-        detail={formatLastUpdate(source, now)}
-      />
-    </RowGroup>
+    <NoticeCard label={`${state} air data unavailable`} detail={formatLastUpdate(source, now)} />
   )
 }

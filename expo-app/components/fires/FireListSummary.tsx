@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { COLORS, SPACING } from '@/constants/theme'
+import { SPACING } from '@/constants/theme'
 import type { FireList } from '@/lib/fires/fire-list'
-import { IconText } from '../IconText'
+import { NoticeText } from '../Notice'
 import { FireOverview } from './FireOverview'
 
 /** The first row of a list of fires: the count and any problem with the data. */
@@ -12,11 +12,7 @@ export function FireListSummary({ list }: { list: FireList }): ReactNode {
   return (
     <View accessible style={styles.container}>
       <FireOverview fires={{ ...list.summary, highestLevel }} />
-      {list.hasUnlistedReports && (
-        <IconText icon="alert-circle" color={COLORS.text}>
-          The latest reports have not loaded yet
-        </IconText>
-      )}
+      {list.hasUnlistedReports && <NoticeText>The latest reports have not loaded yet</NoticeText>}
     </View>
   )
 }

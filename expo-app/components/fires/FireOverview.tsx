@@ -5,6 +5,7 @@ import { COLORS, SPACING } from '@/constants/theme'
 import { AppText } from '../AppText'
 import type { IconName } from '../Icon'
 import { IconText } from '../IconText'
+import { NoticeText } from '../Notice'
 import { FireBadge } from './FireBadge'
 
 const STATUS_ICONS: Record<FireSummary['status'], IconName> = {
@@ -36,11 +37,7 @@ export function FireOverview({ fires }: { fires: FireSummary }): ReactNode {
       {fires.otherReports !== null && (
         <IconText icon="cloud-outline">{fires.otherReports}</IconText>
       )}
-      {fires.notice !== null && (
-        <IconText icon="alert-circle" color={COLORS.text}>
-          {fires.notice}
-        </IconText>
-      )}
+      {fires.notice !== null && <NoticeText>{fires.notice}</NoticeText>}
     </View>
   )
 }

@@ -4,14 +4,26 @@ import { StyleSheet, View } from 'react-native'
 import { COLORS, CORNER_RADII, SPACING } from '@/constants/theme'
 import { AppText } from '../AppText'
 
-/** Names the colours of the bars. It is hidden from screen readers, which hear the category words. */
-export function CategoryLegend(): ReactNode {
+interface CategoryLegendProps {
+  /** The map's forecast layer is clear where the category is good. */
+  isGoodClear?: boolean
+}
+
+/** Names the category colours. It is hidden from screen readers, which hear the category words. */
+export function CategoryLegend({ isGoodClear = false }: CategoryLegendProps): ReactNode {
   return (
     <View aria-hidden style={styles.legend}>
       {CATEGORIES.map((category) => (
         <View key={category} style={styles.key}>
-          <View style={[styles.swatch, { backgroundColor: CATEGORY_COLORS[category] }]} />
-          <AppText variant="caption" color={COLORS.muted}>
+          <View
+            style={[
+              styles.swatch,
+              isGoodClear && category === 'good'
+                ? styles.clearSwatch
+                : { backgroundColor: CATEGORY_COLORS[category] },
+            ]}
+          />
+          <AppText variant="footnote" color={COLORS.muted}>
             {CATEGORY_LABELS[category]}
           </AppText>
         </View>
@@ -24,10 +36,10 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.md,
-    rowGap: SPACING.xs,
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
   },
   key: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   swatch: { width: 8, height: 8, borderRadius: CORNER_RADII.pill },
+  clearSwatch: { borderWidth: 1, borderColor: COLORS.muted },
 })

@@ -16,7 +16,7 @@ import { CategoryChip } from '../air/CategoryChip'
 import { AppText } from '../AppText'
 import { Card, CardErrorBoundary } from '../Card'
 import { HourlyChart } from '../charts/HourlyChart'
-import { IconText } from '../IconText'
+import { NoticeText } from '../Notice'
 import type { ForecastProps } from './ThresholdSpans'
 
 const PLOT_HEIGHT = 64
@@ -56,9 +56,7 @@ function ModelCard({
         </>
       ) : (
         <View style={styles.unavailable}>
-          <IconText icon="alert-circle" color={COLORS.text}>
-            {describeUnavailableModel(runAt, time)}
-          </IconText>
+          <NoticeText>{describeUnavailableModel(runAt, time)}</NoticeText>
         </View>
       )}
     </Card>

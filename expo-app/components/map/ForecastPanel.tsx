@@ -17,8 +17,8 @@ import type { UpdateMapView } from '@/lib/map/hooks/useMapView'
 import { usePlayback } from '@/lib/map/hooks/usePlayback'
 import { AppText } from '../AppText'
 import { Chip } from '../Chip'
+import { CategoryLegend } from '../forecast/CategoryLegend'
 import { IconButton } from '../IconButton'
-import { ForecastScale } from './ForecastScale'
 import { MapNotice } from './MapNotice'
 
 interface ForecastPanelProps {
@@ -111,7 +111,7 @@ export function ForecastPanel({ forecast, time, onChange }: ForecastPanelProps):
           />
         ))}
       </View>
-      <ForecastScale />
+      <CategoryLegend isGoodClear />
       <AppText variant="footnote" color={COLORS.muted} style={styles.note}>
         {WORDING.forecastNote}
       </AppText>

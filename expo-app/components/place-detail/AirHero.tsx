@@ -20,6 +20,7 @@ import { AppText } from '../AppText'
 import { Card, CardBody } from '../Card'
 import { FreshnessPill } from '../FreshnessPill'
 import { IconText } from '../IconText'
+import { NoticeText } from '../Notice'
 
 function HeroReading({
   air: { primary, trend },
@@ -103,11 +104,7 @@ export function AirHero({
           </View>
         )}
         {air.secondary && <MonitorReadingRow reading={air.secondary} />}
-        {air.notice !== null && (
-          <IconText icon="alert-circle" color={COLORS.text}>
-            {air.notice}
-          </IconText>
-        )}
+        {air.notice !== null && <NoticeText>{air.notice}</NoticeText>}
       </CardBody>
     </Card>
   )

@@ -6,19 +6,16 @@ import type { NamedLocation } from '@/lib/places/describe-location'
 import { addPlaceWithWatch } from '@/lib/places/place-form'
 import { listSavedPlaces } from '@/lib/storage/user-data'
 import { WatchFields } from '../alerts/WatchFields'
-import { Row, RowGroup } from '../RowGroup'
+import { NoticeCard } from '../Notice'
 import { PinStep } from './PinStep'
 import { PlaceForm } from './PlaceForm'
 
 function PlaceLimitNotice(): ReactNode {
   return (
-    <RowGroup>
-      <Row
-        icon="alert-circle-outline"
-        label={`You already have ${MAX_PLACE_COUNT} places`}
-        detail="Delete one in Places to make room for this one."
-      />
-    </RowGroup>
+    <NoticeCard
+      label={`You already have ${MAX_PLACE_COUNT} places`}
+      detail="Delete one in Places to make room for this one."
+    />
   )
 }
 

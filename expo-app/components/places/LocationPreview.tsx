@@ -12,6 +12,7 @@ import { MonitorReadingRow } from '../air/MonitorReadingRow'
 import { CardBody } from '../Card'
 import { FireOverview } from '../fires/FireOverview'
 import { IconText } from '../IconText'
+import { NoticeText } from '../Notice'
 import { OfflineBanner } from '../OfflineBanner'
 import { OUTSIDE_COVERAGE_STATUS } from '../ResourceView'
 import { Row } from '../RowGroup'
@@ -27,7 +28,7 @@ function ConditionsPreview({ conditions }: { conditions: CoveredConditions }): R
         <IconText icon="help-circle-outline">{air.headline}</IconText>
       )}
       {air.secondary && <MonitorReadingRow reading={air.secondary} />}
-      {air.notice !== null && <IconText icon="alert-circle">{air.notice}</IconText>}
+      {air.notice !== null && <NoticeText>{air.notice}</NoticeText>}
       <FireOverview fires={fires} />
     </CardBody>
   )

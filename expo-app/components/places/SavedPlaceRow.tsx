@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native'
 import Sortable from 'react-native-sortables'
 import { COLORS, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme'
+import { WORDING } from '@/constants/wording'
 import { WATCH_STATUS_LABELS } from '@/lib/alerts/coverage'
 import { useDelivery } from '@/lib/alerts/useDelivery'
 import { formatCoordinates } from '@/lib/places/describe-location'
@@ -31,7 +32,7 @@ function useWatchLabel(placeId: string): string | null {
   const { isBlocked } = useDelivery()
   if (type === 'off') return null
   if (type !== 'active') return WATCH_STATUS_LABELS[type]
-  return isBlocked ? 'Alerts in the app only' : 'Alerts on'
+  return isBlocked ? WORDING.alertsInAppOnly : 'Alerts on'
 }
 
 export function SavedPlaceRow({

@@ -1,12 +1,9 @@
 import { describeOutage, formatLocalTime, type TimeContext } from '@southerly/core'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
-import { COLORS } from '@/constants/theme'
 import { WORDING } from '@/constants/wording'
 import type { FireReport } from '@/lib/fires/fire-report'
 import { describeHeldEvent } from '@/lib/fires/fire-text'
-import { Card } from '../../Card'
-import { Row } from '../../RowGroup'
+import { NoticeCard } from '../../Notice'
 
 interface Notice {
   label: string
@@ -37,13 +34,5 @@ export function FireNotices({
   report: FireReport
   time: TimeContext
 }): ReactNode {
-  return listNotices(report, time).map((notice) => (
-    <Card key={notice.label} accessible style={styles.notice}>
-      <Row icon="alert-circle" {...notice} />
-    </Card>
-  ))
+  return listNotices(report, time).map((notice) => <NoticeCard key={notice.label} {...notice} />)
 }
-
-const styles = StyleSheet.create({
-  notice: { backgroundColor: COLORS.raised, borderWidth: 1, borderColor: COLORS.outline },
-})

@@ -7,7 +7,7 @@ import { buildTimeline, isTimelineOutdated, type TimelineEntry } from '@/lib/fir
 import type { FireReportState } from '@/lib/fires/useFireReport'
 import { AppText } from '../../AppText'
 import { Card, CardBody, CardHeader } from '../../Card'
-import { IconText } from '../../IconText'
+import { NoticeText } from '../../Notice'
 import { ResourceView } from '../../ResourceView'
 import { FireBadge } from '../FireBadge'
 
@@ -70,9 +70,7 @@ export function FireTimelineCard({ report, state }: FireTimelineCardProps): Reac
           return (
             <CardBody>
               {isTimelineOutdated(revisions, report.fire) && (
-                <IconText icon="alert-circle" color={COLORS.text}>
-                  The latest change has not loaded yet
-                </IconText>
+                <NoticeText>The latest change has not loaded yet</NoticeText>
               )}
               {entries.length > 0 && (
                 <View role="list">

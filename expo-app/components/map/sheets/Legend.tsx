@@ -12,7 +12,7 @@ import {
 import type { MarkerAppearance } from '@/lib/map/surface'
 import { AppText } from '../../AppText'
 import { Separator } from '../../Card'
-import { ForecastScale } from '../ForecastScale'
+import { CategoryLegend } from '../../forecast/CategoryLegend'
 import { SymbolRow } from '../SymbolRow'
 
 const EXAMPLE_PM25 = 32
@@ -66,7 +66,7 @@ export function Legend(): ReactNode {
         />
       </View>
       <Separator />
-      <ForecastScale />
+      <CategoryLegend isGoodClear />
       <AppText variant="detail" color={COLORS.muted}>
         {`The forecast layer covers Australia only. It is clear where the forecast is Good, and grey where the model has no value. ${WORDING.forecastNote}`}
       </AppText>
