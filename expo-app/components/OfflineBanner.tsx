@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { COLORS, CORNER_RADII, SPACING } from '@/constants/theme'
 import { useTimeContext } from '@/lib/contexts/ClockContext'
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement'
 import type { ResourceState } from '@/lib/hooks/useResource'
 import { IconText } from './IconText'
 
@@ -11,15 +12,20 @@ export function OfflineBanner({ states }: { states: ResourceState<unknown>[] }):
   const time = useTimeContext()
   const failedStates = states.filter(({ failure }) => failure !== null)
   const oldestFetchedAt = findEarliest(failedStates.map(({ fetchedAt }) => fetchedAt))
-  if (oldestFetchedAt === null) return null
-
   const cause = failedStates.some(({ failure }) => failure === 'offline')
     ? 'Offline'
     : 'Server problem'
+  const text =
+    oldestFetchedAt === null
+      ? null
+      : `${cause} – showing data from ${formatLocalTime(oldestFetchedAt, time)}`
+  useAnnouncement(text)
+  if (text === null) return null
+
   return (
     <View accessible role="alert" style={styles.banner}>
       <IconText icon="cloud-offline" color={COLORS.onLight}>
-        {`${cause} – showing data from ${formatLocalTime(oldestFetchedAt, time)}`}
+        {text}
       </IconText>
     </View>
   )

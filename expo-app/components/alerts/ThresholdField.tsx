@@ -18,8 +18,8 @@ import {
 import { CategoryChip } from '../air/CategoryChip'
 import { AppText } from '../AppText'
 import { CardBody } from '../Card'
+import { FieldError } from '../FieldError'
 import { IconButton } from '../IconButton'
-import { IconText } from '../IconText'
 
 interface ThresholdFieldProps {
   value: number
@@ -100,11 +100,9 @@ export function ThresholdField({ value, onChange }: ThresholdFieldProps): ReactN
         />
       </View>
       {isDraftInvalid && (
-        <View accessible role="alert">
-          <IconText icon="alert-circle" color={COLORS.text}>
-            {`Enter ${MIN_PM25_THRESHOLD} to ${MAX_PM25_THRESHOLD}, with at most one decimal. The threshold is still ${value}.`}
-          </IconText>
-        </View>
+        <FieldError
+          message={`Enter ${MIN_PM25_THRESHOLD} to ${MAX_PM25_THRESHOLD}, with at most one decimal. The threshold is still ${value}.`}
+        />
       )}
       <View>
         <Slider

@@ -21,6 +21,10 @@ import { CategoryLegend } from '../forecast/CategoryLegend'
 import { IconButton } from '../IconButton'
 import { MapNotice } from './MapNotice'
 
+const SPOKEN_HOUR_OFFSETS = Array.from({ length: FORECAST_HOUR_COUNT + 1 }, (_, hourOffset) =>
+  String(hourOffset),
+)
+
 interface ForecastPanelProps {
   forecast: ForecastLayer
   time: TimeContext
@@ -85,6 +89,8 @@ export function ForecastPanel({ forecast, time, onChange }: ForecastPanelProps):
           aria-valuemax={FORECAST_HOUR_COUNT}
           aria-valuenow={hourOffset}
           aria-valuetext={`${relativeTime}, ${localTime}`}
+          accessibilityUnits="hours"
+          accessibilityIncrements={SPOKEN_HOUR_OFFSETS}
           value={hourOffset}
           minimumValue={0}
           maximumValue={FORECAST_HOUR_COUNT}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { COLORS, CORNER_RADII, SPACING } from '@/constants/theme'
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement'
 import { AppText } from '../AppText'
 import { Icon, type IconName } from '../Icon'
 
@@ -17,6 +18,7 @@ interface MapNoticeProps {
 
 /** A line of text that floats over a map and lets touches through. */
 export function MapNotice({ icon, text, isAlert = false }: MapNoticeProps): ReactNode {
+  useAnnouncement(isAlert ? text : null)
   const color = isAlert ? COLORS.onLight : COLORS.text
   return (
     <View

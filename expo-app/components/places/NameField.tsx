@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react'
 import { StyleSheet, View, type TextInput } from 'react-native'
 import { COLORS, SPACING } from '@/constants/theme'
 import { AppText } from '../AppText'
-import { IconText } from '../IconText'
+import { FieldError } from '../FieldError'
 import { TextField } from './TextField'
 
 interface NameFieldProps {
@@ -32,13 +32,7 @@ export function NameField({ value, error, onChange, ref }: NameFieldProps): Reac
         value={value}
         onChangeText={onChange}
       />
-      {error !== undefined && (
-        <View accessible role="alert" aria-live="polite" style={styles.error}>
-          <IconText icon="alert-circle" color={COLORS.text}>
-            {error}
-          </IconText>
-        </View>
-      )}
+      {error !== undefined && <FieldError message={error} style={styles.error} />}
     </View>
   )
 }
