@@ -66,7 +66,6 @@ export function ScreenScrollView({
       // Focusable, so that a keyboard can scroll a screen that has no controls.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={[SCREEN_CONTENT_STYLE, contentContainerStyle]}
       {...scrollViewProps}
     />

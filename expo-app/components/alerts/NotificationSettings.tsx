@@ -1,7 +1,6 @@
 import type { Place, WatchSettings } from '@southerly/core'
-import { useHeaderHeight } from 'expo-router/react-navigation'
 import { startTransition, useOptimistic, type ReactNode } from 'react'
-import { KeyboardAvoidingView, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { SPACING } from '@/constants/theme'
 import { WATCH_STATUS_LABELS } from '@/lib/alerts/coverage'
 import { useConditions } from '@/lib/hooks/useConditions'
@@ -11,6 +10,7 @@ import { updateWatch } from '@/lib/storage/user-data-changes'
 import { useSyncRevalidation, useWatchStatus } from '@/lib/sync/useSync'
 import { AppText } from '../AppText'
 import { CardErrorBoundary } from '../Card'
+import { KeyboardInsetView } from '../KeyboardInsetView'
 import { DetailScreen, ScreenScrollView } from '../Screen'
 import { CoverageGroup } from './CoverageGroup'
 import { WatchFields } from './WatchFields'
@@ -27,7 +27,6 @@ export function NotificationSettings({ place }: { place: Place }): ReactNode {
   const status = useWatchStatus(place.id)
   const conditionsState = useConditions(place)
   const refreshControl = useRefreshControl()
-  const headerHeight = useHeaderHeight()
   useSyncRevalidation()
 
   function saveChanges(changes: Partial<WatchSettings>): void {
@@ -39,12 +38,8 @@ export function NotificationSettings({ place }: { place: Place }): ReactNode {
 
   return (
     <DetailScreen title="Notifications" states={[conditionsState]}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={headerHeight}
-        style={styles.form}
-      >
-        <ScreenScrollView refreshControl={refreshControl} automaticallyAdjustKeyboardInsets={false}>
+      <KeyboardInsetView>
+        <ScreenScrollView refreshControl={refreshControl}>
           <AppText variant="title" role="heading" style={styles.placeName}>
             {place.name}
           </AppText>
@@ -60,12 +55,11 @@ export function NotificationSettings({ place }: { place: Place }): ReactNode {
             </CardErrorBoundary>
           )}
         </ScreenScrollView>
-      </KeyboardAvoidingView>
+      </KeyboardInsetView>
     </DetailScreen>
   )
 }
 
 const styles = StyleSheet.create({
-  form: { flex: 1 },
   placeName: { paddingHorizontal: SPACING.lg },
 })

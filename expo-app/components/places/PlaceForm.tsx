@@ -1,18 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import type { WatchSettings } from '@southerly/core'
 import { router, useNavigation } from 'expo-router'
-import {
-  useHeaderHeight,
-  usePreventRemove,
-  type NavigationAction,
-} from 'expo-router/react-navigation'
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation'
 import { useEffect, useState, type ReactNode } from 'react'
 import { Controller, useForm, useWatch } from 'react-hook-form'
-import { KeyboardAvoidingView, StyleSheet } from 'react-native'
 import type { NamedLocation } from '@/lib/places/describe-location'
 import { placeFormSchema, type PlaceFormValues } from '@/lib/places/place-form'
 import { Button } from '../Button'
 import { ConfirmDialog } from '../ConfirmDialog'
+import { KeyboardInsetView } from '../KeyboardInsetView'
 import { DetailScreen, ScreenScrollView } from '../Screen'
 import { ActionBar } from './ActionBar'
 import { LocationField } from './LocationField'
@@ -47,7 +43,6 @@ export function PlaceForm({
   onSave,
 }: PlaceFormProps): ReactNode {
   const navigation = useNavigation()
-  const headerHeight = useHeaderHeight()
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
     values: defaultValues,
     resetOptions: { keepDirtyValues: true },
@@ -100,12 +95,8 @@ export function PlaceForm({
   }
   return (
     <DetailScreen title={mode === 'add' ? 'Add place' : 'Edit place'}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={headerHeight}
-        style={styles.form}
-      >
-        <ScreenScrollView automaticallyAdjustKeyboardInsets={false}>
+      <KeyboardInsetView>
+        <ScreenScrollView>
           {notice}
           <Controller
             control={control}
@@ -133,7 +124,7 @@ export function PlaceForm({
         <ActionBar>
           <Button label="Save" isBusy={isSubmitting || isSaved} onPress={submitForm} />
         </ActionBar>
-      </KeyboardAvoidingView>
+      </KeyboardInsetView>
       {blockedAction && (
         <ConfirmDialog
           title="Discard changes?"
@@ -146,5 +137,3 @@ export function PlaceForm({
     </DetailScreen>
   )
 }
-
-const styles = StyleSheet.create({ form: { flex: 1 } })

@@ -4,6 +4,7 @@ import type { NamedLocation } from '@/lib/places/describe-location'
 import { parseQuery } from '@/lib/search/parse-query'
 import { searchNames } from '@/lib/search/search-names'
 import { useSearchIndex } from '@/lib/search/useSearchIndex'
+import { KeyboardInsetView } from '../KeyboardInsetView'
 import { ResourceView } from '../ResourceView'
 import { RowGroup } from '../RowGroup'
 import { ScreenScrollView } from '../Screen'
@@ -89,11 +90,11 @@ export function PlaceSearch(props: PlaceSearchProps): ReactNode {
   const [text, setText] = useState('')
   const deferredText = useDeferredValue(text)
   return (
-    <>
+    <KeyboardInsetView>
       <SearchField value={text} onChange={setText} />
       <ScreenScrollView keyboardDismissMode="on-drag">
         <SearchContent text={deferredText} {...props} />
       </ScreenScrollView>
-    </>
+    </KeyboardInsetView>
   )
 }
