@@ -29,7 +29,7 @@ export function TestAlertButton({ placeId }: { placeId: string }): ReactNode {
     networkMode: 'always',
     onSuccess: () => {
       const destination = isBlocked ? 'only' : 'as a notification and'
-      const requestedAt = formatLocalTime(new Date(), time)
+      const requestedAt = formatLocalTime(api.clock.getNow(), time)
       showResult(
         `Test requested at ${requestedAt}. It appears ${destination} under the bell on Home.`,
       )

@@ -1,6 +1,7 @@
 import { DAY_MS, formatPlaceShareText, type Conditions, type Place } from '@southerly/core'
 import type { ReactNode } from 'react'
 import { SOURCES_RESOURCE } from '@/lib/api/resources'
+import { useRuntime } from '@/lib/contexts/RuntimeContext'
 import { useResource, type ResourceState } from '@/lib/hooks/useResource'
 import { ShareButton } from '../ShareButton'
 
@@ -14,6 +15,7 @@ interface PlaceShareButtonProps {
 
 /** Renders nothing until there are conditions to share. */
 export function PlaceShareButton({ place, state }: PlaceShareButtonProps): ReactNode {
+  const { clock } = useRuntime().api
   const sources = useResource(CREDITS_RESOURCE).data ?? []
   const { data: conditions, fetchedAt } = state
   if (!conditions?.isCovered || fetchedAt === null) return null
@@ -25,7 +27,7 @@ export function PlaceShareButton({ place, state }: PlaceShareButtonProps): React
           conditions,
           fetchedAt,
           sources,
-          now: new Date(),
+          now: clock.getNow(),
         })
       }
     />
