@@ -4,21 +4,15 @@ import { COLORS, SPACING } from '@/constants/theme'
 import { WORDING } from '@/constants/wording'
 import { PUSH_FAILURE_CAUSES } from '@/lib/alerts/push-status'
 import type { Delivery } from '@/lib/alerts/useDelivery'
-import { useServices } from '@/lib/contexts/ServicesContext'
-import { showToast } from '@/lib/toast'
+import { useOpenSystemSettings } from '@/lib/hooks/useOpenSystemSettings'
 import { AppText } from '../AppText'
 import { Button } from '../Button'
 import { CardBody } from '../Card'
 import { Icon } from '../Icon'
 
 export function NotificationsOffRow({ delivery }: { delivery: Delivery }): ReactNode {
-  const { openSystemSettings } = useServices()
+  const openSystemSettings = useOpenSystemSettings()
   const cause = PUSH_FAILURE_CAUSES[delivery.pushStatus]
-
-  function openSettings(): void {
-    openSystemSettings().catch(() => showToast('The system settings could not be opened.'))
-  }
-
   return (
     <CardBody>
       <View accessible role="alert" style={styles.message}>
@@ -34,7 +28,7 @@ export function NotificationsOffRow({ delivery }: { delivery: Delivery }): React
       {delivery.permission === 'prompt' && (
         <Button label="Allow notifications" onPress={delivery.requestPermission} />
       )}
-      <Button label="Open Settings" variant="secondary" onPress={openSettings} />
+      <Button label="Open Settings" variant="secondary" onPress={openSystemSettings} />
     </CardBody>
   )
 }

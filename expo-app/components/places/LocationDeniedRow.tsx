@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { useServices } from '@/lib/contexts/ServicesContext'
+import { useOpenSystemSettings } from '@/lib/hooks/useOpenSystemSettings'
 import { LinkRow } from '../RowGroup'
 
 export function LocationDeniedRow(): ReactNode {
-  const { openSystemSettings } = useServices()
+  const openSystemSettings = useOpenSystemSettings()
   return (
     <LinkRow
       icon="lock-closed-outline"
