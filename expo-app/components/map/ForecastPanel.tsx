@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider'
 import {
   FORECAST_HOUR_COUNT,
   HOUR_MS,
@@ -8,8 +7,8 @@ import {
   formatLocalTime,
   type TimeContext,
 } from '@southerly/core'
-import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { useState, type ReactNode } from 'react'
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
 import { COLORS, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme'
 import { WORDING } from '@/constants/wording'
 import type { ForecastLayer } from '@/lib/map/hooks/useForecastLayer'
@@ -19,11 +18,11 @@ import { AppText } from '../AppText'
 import { Chip } from '../Chip'
 import { CategoryLegend } from '../forecast/CategoryLegend'
 import { IconButton } from '../IconButton'
+import { HourSlider } from './HourSlider'
 import { MapNotice } from './MapNotice'
 
-const SPOKEN_HOUR_OFFSETS = Array.from({ length: FORECAST_HOUR_COUNT + 1 }, (_, hourOffset) =>
-  String(hourOffset),
-)
+/** In a shorter window, at the default text size, the full panel would leave under half for the map. */
+const MIN_FULL_PANEL_WINDOW_HEIGHT = 700
 
 interface ForecastPanelProps {
   forecast: ForecastLayer
@@ -39,6 +38,11 @@ export function ForecastPanel({ forecast, time, onChange }: ForecastPanelProps):
   )
   const localTime = formatLocalTime(validAt, time)
   const relativeTime = hourOffset === 0 ? 'Forecast for now' : `Forecast in ${hourOffset} h`
+  const { height, fontScale } = useWindowDimensions()
+  const isCollapsible = height < MIN_FULL_PANEL_WINDOW_HEIGHT * fontScale
+  const [isExpandedByUser, setIsExpandedByUser] = useState(false)
+  const isExpanded = !isCollapsible || isExpandedByUser
+  const captionParts = [relativeTime, !isExpanded && MODEL_LABELS[model], isLoading && 'loading…']
 
   return (
     <ScrollView
@@ -57,7 +61,7 @@ export function ForecastPanel({ forecast, time, onChange }: ForecastPanelProps):
             {localTime}
           </AppText>
           <AppText variant="caption" color={COLORS.muted}>
-            {isLoading ? `${relativeTime} · loading…` : relativeTime}
+            {captionParts.filter(Boolean).join(' · ')}
           </AppText>
         </View>
         <IconButton
@@ -79,67 +83,56 @@ export function ForecastPanel({ forecast, time, onChange }: ForecastPanelProps):
           onPress={() => seekHour(hourOffset + 1)}
         />
       </View>
-      <View style={styles.sliderRow}>
-        <AppText variant="caption" color={COLORS.muted}>
-          Now
-        </AppText>
-        <Slider
-          accessibilityLabel="Forecast hour"
-          aria-valuemin={0}
-          aria-valuemax={FORECAST_HOUR_COUNT}
-          aria-valuenow={hourOffset}
-          aria-valuetext={`${relativeTime}, ${localTime}`}
-          accessibilityUnits="hours"
-          accessibilityIncrements={SPOKEN_HOUR_OFFSETS}
-          value={hourOffset}
-          minimumValue={0}
-          maximumValue={FORECAST_HOUR_COUNT}
-          step={1}
-          tapToSeek
-          onValueChange={(value) => value !== hourOffset && seekHour(value)}
-          minimumTrackTintColor={COLORS.accent}
-          maximumTrackTintColor={COLORS.outline}
-          thumbTintColor={COLORS.text}
-          style={styles.slider}
-        />
-        <AppText variant="caption" color={COLORS.muted}>
-          {`${FORECAST_HOUR_COUNT} h`}
-        </AppText>
-      </View>
-      <View role="radiogroup" accessibilityLabel="Forecast model" style={styles.models}>
-        {MODEL_IDS.map((modelId) => (
-          <Chip
-            key={modelId}
-            label={MODEL_LABELS[modelId]}
-            isSelected={modelId === model}
-            onPress={() => onChange({ model: modelId })}
-            isStretched
+      {isExpanded && (
+        <>
+          <HourSlider
+            hourOffset={hourOffset}
+            spokenValue={`${relativeTime}, ${localTime}`}
+            onChange={seekHour}
           />
-        ))}
-      </View>
-      <CategoryLegend isGoodClear />
-      <AppText variant="footnote" color={COLORS.muted} style={styles.note}>
-        {WORDING.forecastNote}
-      </AppText>
+          <View role="radiogroup" accessibilityLabel="Forecast model" style={styles.models}>
+            {MODEL_IDS.map((modelId) => (
+              <Chip
+                key={modelId}
+                label={MODEL_LABELS[modelId]}
+                isSelected={modelId === model}
+                onPress={() => onChange({ model: modelId })}
+                isStretched
+              />
+            ))}
+          </View>
+          <CategoryLegend isGoodClear />
+        </>
+      )}
+      <View style={styles.noteRow}>
+        {' '}
+        <AppText variant="footnote" color={COLORS.muted} style={styles.note}>
+          {WORDING.forecastNote}
+        </AppText>
+        {isCollapsible && (
+          <IconButton
+            icon={isExpanded ? 'chevron-down' : 'options-outline'}
+            accessibilityLabel="Forecast controls"
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpandedByUser(!isExpanded)}
+            style={styles.expandButton}
+          />
+        )}
+      </View>{' '}
     </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 0, maxHeight: '45%', backgroundColor: COLORS.card },
+  panel: { flexGrow: 0, maxHeight: '50%', backgroundColor: COLORS.card },
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   problem: { marginBottom: SPACING.xs },
   timeRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
   time: { flex: 1 },
   clock: { fontVariant: ['tabular-nums'] },
   playButton: { borderRadius: MIN_TOUCH_SIZE / 2, backgroundColor: COLORS.raised },
-  sliderRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    marginBottom: -SPACING.xs,
-  },
-  slider: { flex: 1, height: MIN_TOUCH_SIZE },
   models: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginBottom: SPACING.xs },
-  note: { marginTop: SPACING.xs },
+  noteRow: { flexDirection: 'row', alignItems: 'center' },
+  note: { flex: 1, marginTop: SPACING.xs },
+  expandButton: { marginRight: -SPACING.md, marginBottom: -SPACING.sm },
 })
