@@ -1,4 +1,11 @@
+import { readdir } from 'node:fs/promises'
+import path from 'node:path'
 import { ROOT_DIRECTORY, startServerProcess, type ServerProcess } from './server-process'
+
+const ROUTE_DIRECTORY = path.join(ROOT_DIRECTORY, 'src/app/(api)')
+
+/** These routes also load data files on their first GET. */
+const PRELOADED_PATHS = ['/gazetteer', '/conditions?lat=-33.87&lon=151.21&radiusKm=25']
 
 export interface ApiServerOptions {
   /** `start` serves the production build. `dev` compiles on demand and reloads. */
@@ -32,4 +39,16 @@ export async function startApiServer({
     readinessUrl: `${url}/sources`,
   })
   return { ...server, url }
+}
+
+/** `next dev` compiles a route on its first request, which can exceed the app's request timeout. */
+export async function precompileRoutes(apiUrl: string): Promise<void> {
+  const files = await readdir(ROUTE_DIRECTORY, { recursive: true })
+  // A dynamic segment's name, such as `[id]`, is a valid value for it, and OPTIONS runs no handler.
+  const routePaths = files.filter((file) => path.basename(file) === 'route.ts').map(path.dirname)
+  const responses = await Promise.all([
+    ...routePaths.map((routePath) => fetch(`${apiUrl}/${routePath}`, { method: 'OPTIONS' })),
+    ...PRELOADED_PATHS.map((preloadedPath) => fetch(apiUrl + preloadedPath)),
+  ])
+  await Promise.all(responses.map((response) => response.arrayBuffer()))
 }

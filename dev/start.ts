@@ -4,18 +4,11 @@ import { CleanupStack } from '@/lib/cleanup-stack'
 import { connectDatabase } from '@/lib/db/client'
 import { waitForShutdownSignal } from '@/worker/run-process'
 import { runCommand } from '../scripts/run-command'
-import { startApiServer } from './api-server'
+import { precompileRoutes, startApiServer } from './api-server'
 import { buildFirstBundle, startAppServer } from './app-server'
 import { prepareDevDatabase } from './database'
 import { DEFAULT_PROVIDER_PORT, readFreePort } from './ports'
 import { startLiveData, startSampleData } from './start-data'
-
-/** `next dev` compiles a route on its first request, which can exceed the app's request timeout. */
-const PRECOMPILED_PATHS = ['/gazetteer', '/conditions?lat=-33.87&lon=151.21&radiusKm=25']
-
-async function precompileRoutes(apiUrl: string): Promise<void> {
-  for (const path of PRECOMPILED_PATHS) await (await fetch(apiUrl + path)).arrayBuffer()
-}
 
 /** Starts everything, prints the addresses, and rejects when a server exits. */
 async function runServers(isLive: boolean, cleanups: CleanupStack): Promise<never> {
