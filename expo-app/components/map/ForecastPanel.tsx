@@ -105,7 +105,6 @@ export function ForecastPanel({ forecast, time, onChange }: ForecastPanelProps):
         </>
       )}
       <View style={styles.noteRow}>
-        {' '}
         <AppText variant="footnote" color={COLORS.muted} style={styles.note}>
           {WORDING.forecastNote}
         </AppText>
