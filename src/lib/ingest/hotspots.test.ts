@@ -85,3 +85,12 @@ test('pruning removes detections over 24 hours old and makes the API reload', as
 
   expect([await listStoredSatellites(), await selectVersion()]).toEqual([['NOAA-20'], '2'])
 })
+
+test('files without rows keep the time of the last detection', async () => {
+  await pollFiles(NOAA_20_FILE, NOAA_21_FILE)
+
+  await pollFiles(HEADER, HEADER)
+
+  const [state] = await selectSourceStates(database.sql)
+  expect(state.builtAt).toEqual(new Date('2027-01-08T04:12:00Z'))
+})

@@ -12,8 +12,9 @@ export const pollHotspotSource: SourcePoller = async (source, context) => {
   const cutoffMs = context.now.getTime() - HOTSPOT_MAX_AGE_MS
   const recentHotspots = hotspots.filter(({ detectedAt }) => detectedAt.getTime() >= cutoffMs)
   return {
-    builtAt,
-    newestItemAt: builtAt,
+    // Files without rows keep the stored times, so the source becomes late.
+    builtAt: builtAt ?? undefined,
+    newestItemAt: builtAt ?? undefined,
     rejectedCount: rejected.length,
     isIncomplete,
     storeChanges: async (transaction) => {
