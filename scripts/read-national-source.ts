@@ -1,4 +1,5 @@
 import {
+  computeDistanceKm,
   modelIdSchema,
   type Coordinates,
   type FireEvent,
@@ -16,7 +17,6 @@ import type { Hotspot } from '@/lib/fetchers/hotspots/types'
 import type { FetchContext, ProviderResponse, RejectedRecord } from '@/lib/fetchers/types'
 import { listHoursAtPoint, type ForecastRun, type GridAxis } from '@/lib/forecast/grid'
 import { mergeGrids } from '@/lib/forecast/pack-grid'
-import { computeDistanceKm } from '@/lib/geo/sphere'
 import type { SourceDefinition } from '@/lib/sources/types'
 
 export interface NationalSourceInput {

@@ -1,4 +1,4 @@
-import { MONITOR_RANGE_KM, floorToHour, roundToTenth } from '@southerly/core'
+import { MONITOR_RANGE_KM, computeDistanceKm, floorToHour, roundToTenth } from '@southerly/core'
 import { subHours } from 'date-fns/subHours'
 import { createFireSnapshot, type AlertSnapshot } from '@/lib/alerts/snapshot'
 import { insertSnapshots } from '@/lib/db/alert-snapshots'
@@ -8,7 +8,6 @@ import { selectActiveMonitors } from '@/lib/db/monitors'
 import type { StoredWatch } from '@/lib/db/watches'
 import { isCovered } from '@/lib/geo/coverage'
 import { measureProximity, prepareGeometry } from '@/lib/geo/distance'
-import { computeDistanceKm } from '@/lib/geo/sphere'
 import { logger } from '@/lib/logger'
 import { SAMPLE_FIRE_VERSIONS, buildSampleFire, getSampleFireId } from './alert-samples'
 

@@ -1,6 +1,6 @@
+import { computeDistanceKm } from '@southerly/core'
 import { expect, test } from 'vitest'
 import { fetchHotspots } from '@/lib/fetchers/hotspots/firms'
-import { computeDistanceKm } from '@/lib/geo/sphere'
 import { HOTSPOT_STAND_INS } from '.'
 import { runFetcherOnStandIn } from '../../../test/support/stand-in'
 import { listSampleFires } from '../fire/sample-fires'

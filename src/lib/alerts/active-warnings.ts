@@ -1,9 +1,9 @@
-import type { Coordinates } from '@southerly/core'
+import { doBoundsIntersect, type Coordinates } from '@southerly/core'
 import { selectActiveWarningVersions, selectFireEventsVersion } from '../db/alert-matching'
 import type { Queryable, Transaction } from '../db/client'
 import { selectFireEventsByIds } from '../db/fire-events'
 import { measureDistanceKm, prepareGeometry, type PreparedGeometry } from '../geo/distance'
-import { computeRadiusBounds, doBoxesIntersect } from '../geo/sphere'
+import { computeRadiusBounds } from '../geo/sphere'
 import { createFireSnapshot, type FireSnapshot } from './snapshot'
 
 export interface ActiveWarning {
@@ -63,7 +63,7 @@ export function listNearbyWarnings(
 ): NearbyWarning[] {
   const bounds = computeRadiusBounds(watch, watch.radiusKm)
   return warnings
-    .filter(({ geometry }) => doBoxesIntersect(geometry.bounds, bounds))
+    .filter(({ geometry }) => doBoundsIntersect(geometry.bounds, bounds))
     .map((warning) => ({
       warning,
       distanceKm: measureDistanceKm(warning.geometry, watch, watch.radiusKm),

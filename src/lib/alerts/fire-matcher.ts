@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util'
 import { RADII_KM } from '@southerly/core'
 import type { MatchableWatch } from '../db/alert-matching'
 import { measureDistanceKm, prepareGeometry } from '../geo/distance'
-import { expandBoundingBox } from '../geo/sphere'
+import { expandBounds } from '../geo/sphere'
 import type { FireEventChange } from '../ingest/types'
 import { hasEscalated, hasNewAction, isEligible } from './fire-rules'
 import type { WatchIndex } from './watch-index'
@@ -48,7 +48,7 @@ export function matchFireChange(
   const geometry = prepareGeometry(change.current.geometry)
   const isNewToWatch = createNoveltyTest(change)
   for (const radiusKm of RADII_KM) {
-    index.search(radiusKm, expandBoundingBox(geometry.bounds, radiusKm), (watch) => {
+    index.search(radiusKm, expandBounds(geometry.bounds, radiusKm), (watch) => {
       if (!isEligible(change.current, watch)) return
       const distanceKm = measureDistanceKm(geometry, watch, radiusKm)
       if (distanceKm <= radiusKm && isNewToWatch(watch, distanceKm)) onMatch(watch, distanceKm)

@@ -19,7 +19,10 @@ export function isEligible(event: FireEvent, settings: FireSettings): boolean {
 }
 
 /** Whether the event became a warning or rose in level. This alerts every watch in range. */
-export function hasEscalated(previous: FireEvent, current: FireEvent): boolean {
+export function hasEscalated(
+  previous: FireEvent,
+  current: Pick<FireEvent, 'kind' | 'warningLevel'>,
+): boolean {
   return (
     (current.kind === 'warning' && previous.kind !== 'warning') ||
     getLevelRank(current.warningLevel) > getLevelRank(previous.warningLevel)

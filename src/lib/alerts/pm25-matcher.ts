@@ -1,12 +1,16 @@
-import { MONITOR_RANGE_KM, RADII_KM, type ActiveMonitor } from '@southerly/core'
+import {
+  MONITOR_RANGE_KM,
+  RADII_KM,
+  computeDistanceKm,
+  type ActiveMonitor,
+  type Bounds,
+} from '@southerly/core'
 import type { MatchableWatch } from '../db/alert-matching'
 import {
   computeChord,
-  computeDistanceKm,
   convertChordToKm,
-  expandBoundingBox,
+  expandBounds,
   toUnitVector,
-  type BoundingBox,
   type Vector,
 } from '../geo/sphere'
 import type { WatchIndex } from './watch-index'
@@ -28,7 +32,7 @@ function toTenths(value: number): number {
   return Math.round(value * 10)
 }
 
-function computeMonitorBounds(monitors: ActiveMonitor[]): BoundingBox {
+function computeMonitorBounds(monitors: ActiveMonitor[]): Bounds {
   const lons = monitors.map(({ lon }) => lon)
   const lats = monitors.map(({ lat }) => lat)
   return [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)]
@@ -59,7 +63,7 @@ export function matchReadings(index: WatchIndex, pass: Pm25Pass): void {
 
   for (const radiusKm of RADII_KM) {
     const rangeKm = Math.max(MONITOR_RANGE_KM, radiusKm)
-    index.search(radiusKm, expandBoundingBox(bounds, rangeKm), (watch) => {
+    index.search(radiusKm, expandBounds(bounds, rangeKm), (watch) => {
       const origin = toUnitVector(watch)
       const nearestIndex = findNearestIndex(vectors, origin)
       const monitor = candidates[nearestIndex]

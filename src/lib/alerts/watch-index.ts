@@ -1,12 +1,11 @@
-import { RADII_KM, type RadiusKm } from '@southerly/core'
+import { RADII_KM, type Bounds, type RadiusKm } from '@southerly/core'
 import Flatbush from 'flatbush'
 import type { MatchableWatch } from '../db/alert-matching'
-import type { BoundingBox } from '../geo/sphere'
 import { WatchTable } from './watch-table'
 
 /** Above this many changed watches, the overlay is merged into the base. */
 const DEFAULT_MAX_CHANGE_COUNT = 50_000
-const WHOLE_WORLD: BoundingBox = [-180, -90, 180, 90]
+const WHOLE_WORLD: Bounds = [-180, -90, 180, 90]
 
 /** An immutable spatial index over watches that have the same radius. */
 interface Segment {
@@ -83,7 +82,7 @@ export class WatchIndex {
   }
 
   /** Visits the watches inside `bounds` whose radius is `radiusKm`. */
-  search(radiusKm: RadiusKm, bounds: BoundingBox, visit: (watch: MatchableWatch) => void): void {
+  search(radiusKm: RadiusKm, bounds: Bounds, visit: (watch: MatchableWatch) => void): void {
     for (const segments of [this.base, this.overlay]) {
       const segment = segments.get(radiusKm)
       if (!segment) continue

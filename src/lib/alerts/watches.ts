@@ -1,4 +1,4 @@
-import { MAX_PLACE_COUNT, type Watch, type WatchInput } from '@southerly/core'
+import { MAX_PLACE_COUNT, computeDistanceKm, type Watch, type WatchInput } from '@southerly/core'
 import { ApiError } from '../api/errors'
 import { selectLastAlertTimes } from '../db/alert-history'
 import { rearmWatches } from '../db/alert-pm25-state'
@@ -17,7 +17,6 @@ import {
   type StoredWatch,
   type WatchFields,
 } from '../db/watches'
-import { computeDistanceKm } from '../geo/sphere'
 import { findStateAndTimeZone } from '../geo/time-zone'
 import { loadActiveWarnings } from './active-warnings'
 import type { InstallationScope } from './installation-scope'

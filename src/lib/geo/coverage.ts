@@ -1,11 +1,10 @@
 import { iso1A2Code } from '@rapideditor/country-coder'
-import type { Coordinates } from '@southerly/core'
-import type { BoundingBox } from './sphere'
+import type { Bounds, Coordinates } from '@southerly/core'
 
 /** Excludes Macquarie Island, which is part of Tasmania. */
-const COVERAGE_BOUNDS: BoundingBox = [112, -44, 160, -9]
+const COVERAGE_BOUNDS: Bounds = [112, -44, 160, -9]
 
-export function isInBounds({ lat, lon }: Coordinates, bounds: BoundingBox): boolean {
+export function isInBounds({ lat, lon }: Coordinates, bounds: Bounds): boolean {
   const [west, south, east, north] = bounds
   return lon >= west && lon <= east && lat >= south && lat <= north
 }

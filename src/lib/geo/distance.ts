@@ -1,5 +1,7 @@
 import {
+  EARTH_RADIUS_KM,
   listGeometryParts,
+  type Bounds,
   type Coordinates,
   type Geometry,
   type GeometryPart,
@@ -15,19 +17,17 @@ import {
   type NearestPoint,
 } from './arc-tree'
 import {
-  EARTH_RADIUS_KM,
   computeBearing,
   computeChord,
   convertChordToKm,
-  expandBoundingBox,
+  expandBounds,
   toUnitVector,
-  type BoundingBox,
   type Vector,
 } from './sphere'
 
 /** A geometry indexed for repeated distance queries. */
 export interface PreparedGeometry {
-  bounds: BoundingBox
+  bounds: Bounds
   parts: ArcTree[]
 }
 
@@ -37,25 +37,27 @@ export interface Proximity {
   bearingDegrees: number | null
 }
 
-function listPositions(part: GeometryPart): Position[] {
-  return part.type === 'Point' ? [part.coordinates] : part.coordinates.flat()
+/** A point is a ring of two equal positions. */
+function listRings(part: GeometryPart): Position[][] {
+  return part.type === 'Point' ? [[part.coordinates, part.coordinates]] : part.coordinates
 }
 
 function listArcs(part: GeometryPart): Arc[] {
-  if (part.type === 'Point') return [createArc(part.coordinates, part.coordinates)]
-  return part.coordinates.flatMap((ring) =>
+  return listRings(part).flatMap((ring) =>
     ring.slice(1).map((end, index) => createArc(ring[index], end)),
   )
 }
 
 /** Returns the bounding box of the vertices. */
-export function computeGeometryBounds(geometry: Geometry): BoundingBox {
+export function computeGeometryBounds(geometry: Geometry): Bounds {
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity]
-  for (const [lon, lat] of listGeometryParts(geometry).flatMap(listPositions)) {
-    west = Math.min(west, lon)
-    south = Math.min(south, lat)
-    east = Math.max(east, lon)
-    north = Math.max(north, lat)
+  for (const ring of listGeometryParts(geometry).flatMap(listRings)) {
+    for (const [lon, lat] of ring) {
+      west = Math.min(west, lon)
+      south = Math.min(south, lat)
+      east = Math.max(east, lon)
+      north = Math.max(north, lat)
+    }
   }
   return [west, south, east, north]
 }
@@ -68,7 +70,7 @@ export function prepareGeometry(geometry: Geometry): PreparedGeometry {
   // An arc of angle θ passes poleward of its endpoints by about θ² tan(lat) / 8, under θ² / 4 below 60°.
   const marginKm = convertChordToKm(longestChord ** 2 / 4)
   return {
-    bounds: expandBoundingBox(computeGeometryBounds(geometry), marginKm),
+    bounds: expandBounds(computeGeometryBounds(geometry), marginKm),
     parts: arcsByPart.map(buildArcTree),
   }
 }

@@ -1,6 +1,11 @@
-import { listGeometryParts, type Geometry, type PolygonGeometry } from '@southerly/core'
+import {
+  doBoundsIntersect,
+  listGeometryParts,
+  type Bounds,
+  type Geometry,
+  type PolygonGeometry,
+} from '@southerly/core'
 import { computeGeometryBounds } from './distance'
-import type { BoundingBox } from './sphere'
 
 /**
  * Areas are sampled along this many parallels, which gives a ratio accurate to about 0.005.
@@ -12,7 +17,7 @@ const SCANLINE_COUNT = 256
 type Interval = [west: number, east: number]
 
 export interface OverlapShape {
-  bounds: BoundingBox
+  bounds: Bounds
   polygons: PolygonGeometry[]
 }
 
@@ -67,11 +72,10 @@ export function measureOverlap(
   second: OverlapShape,
   minRatio: number,
 ): number | null {
-  const [firstWest, firstSouth, firstEast, firstNorth] = first.bounds
-  const [secondWest, secondSouth, secondEast, secondNorth] = second.bounds
-  if (firstEast <= secondWest || secondEast <= firstWest) return null
-  if (firstNorth <= secondSouth || secondNorth <= firstSouth) return null
+  if (!doBoundsIntersect(first.bounds, second.bounds)) return null
 
+  const [, firstSouth, , firstNorth] = first.bounds
+  const [, secondSouth, , secondNorth] = second.bounds
   const south = Math.min(firstSouth, secondSouth)
   const spacing = (Math.max(firstNorth, secondNorth) - south) / SCANLINE_COUNT
   let summedLength = 0

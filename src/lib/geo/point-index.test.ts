@@ -1,7 +1,7 @@
+import { computeDistanceKm } from '@southerly/core'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { createPointIndex } from './point-index'
-import { computeDistanceKm } from './sphere'
 
 const pointArbitrary = fc.record({
   lat: fc.integer({ min: -44_000, max: -9_000 }).map((value) => value / 1000),

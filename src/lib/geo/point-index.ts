@@ -1,6 +1,6 @@
-import type { Coordinates } from '@southerly/core'
+import { computeDistanceKm, type Coordinates } from '@southerly/core'
 import Flatbush from 'flatbush'
-import { computeDistanceKm, computeRadiusBounds } from './sphere'
+import { computeRadiusBounds } from './sphere'
 
 /** Widens a search box so that floating-point error cannot exclude a point on its edge. */
 const SEARCH_MARGIN_KM = 0.001

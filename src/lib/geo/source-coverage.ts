@@ -1,14 +1,9 @@
-import { STATE_CODES, type Coordinates } from '@southerly/core'
+import { STATE_CODES, computeDistanceKm, type Bounds, type Coordinates } from '@southerly/core'
 import { FIRE_SOURCES } from '../sources/fire'
 import type { SourceDefinition } from '../sources/types'
 import { measureProximity, prepareGeometry } from './distance'
 import { STATE_OUTLINES } from './source-coverage-areas'
-import {
-  computeDistanceKm,
-  computeRadiusBounds,
-  expandBoundingBox,
-  type BoundingBox,
-} from './sphere'
+import { computeRadiusBounds, expandBounds } from './sphere'
 
 /** Absorbs the error of the coarse borders, in favour of listing a source. */
 const BORDER_TOLERANCE_KM = 5
@@ -16,13 +11,13 @@ const BORDER_TOLERANCE_KM = 5
 const STATE_AREAS = STATE_CODES.map((state) => {
   const outline = STATE_OUTLINES[state]
   const geometry = prepareGeometry({ type: 'Polygon', coordinates: [[...outline, outline[0]]] })
-  return { state, geometry, bounds: expandBoundingBox(geometry.bounds, BORDER_TOLERANCE_KM) }
+  return { state, geometry, bounds: expandBounds(geometry.bounds, BORDER_TOLERANCE_KM) }
 })
 
 type StateArea = (typeof STATE_AREAS)[number]
 
 /** Returns null if the boxes do not overlap. */
-function intersectBounds(first: BoundingBox, second: BoundingBox): BoundingBox | null {
+function intersectBounds(first: Bounds, second: Bounds): Bounds | null {
   const west = Math.max(first[0], second[0])
   const south = Math.max(first[1], second[1])
   const east = Math.min(first[2], second[2])
@@ -49,7 +44,7 @@ export function listCoveringSources(point: Coordinates, radiusKm: number): Sourc
 }
 
 /** Lists the fire and burn sources for a map viewport. It may include a state just outside `bounds`. */
-export function listSourcesInBounds(bounds: BoundingBox): SourceDefinition[] {
+export function listSourcesInBounds(bounds: Bounds): SourceDefinition[] {
   return listSourcesOfAreas((area) => {
     const overlap = intersectBounds(area.bounds, bounds)
     if (overlap === null) return false

@@ -1,7 +1,5 @@
-import type { Coordinates } from '@southerly/core'
+import { EARTH_RADIUS_KM, type Bounds, type Coordinates } from '@southerly/core'
 
-/** The IUGG mean radius. */
-export const EARTH_RADIUS_KM = 6371.0088
 const RADIANS_PER_DEGREE = Math.PI / 180
 
 export interface Vector {
@@ -9,9 +7,6 @@ export interface Vector {
   y: number
   z: number
 }
-
-/** In degrees, in the argument order of Flatbush. */
-export type BoundingBox = [west: number, south: number, east: number, north: number]
 
 export function toUnitVector({ lat, lon }: Coordinates): Vector {
   const cosLat = Math.cos(lat * RADIANS_PER_DEGREE)
@@ -52,11 +47,6 @@ export function convertChordToKm(chord: number): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, chord / 2))
 }
 
-/** The great-circle distance, equal to the haversine formula's. */
-export function computeDistanceKm(from: Coordinates, to: Coordinates): number {
-  return convertChordToKm(computeChord(toUnitVector(from), toUnitVector(to)))
-}
-
 /** The initial bearing in whole degrees clockwise from north, from 0 to 359. */
 export function computeBearing(from: Vector, to: Vector): number {
   const east = normalizeVector({ x: -from.y, y: from.x, z: 0 })
@@ -66,22 +56,13 @@ export function computeBearing(from: Vector, to: Vector): number {
 }
 
 /** Returns a box that contains every point within `distanceKm` of `box`. It does not wrap at 180°. */
-export function expandBoundingBox(
-  [west, south, east, north]: BoundingBox,
-  distanceKm: number,
-): BoundingBox {
+export function expandBounds([west, south, east, north]: Bounds, distanceKm: number): Bounds {
   const latMargin = distanceKm / EARTH_RADIUS_KM / RADIANS_PER_DEGREE
   const polewardLat = Math.min(89, Math.max(Math.abs(south), Math.abs(north)) + latMargin)
   const lonMargin = latMargin / Math.cos(polewardLat * RADIANS_PER_DEGREE)
   return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin]
 }
 
-export function computeRadiusBounds({ lat, lon }: Coordinates, radiusKm: number): BoundingBox {
-  return expandBoundingBox([lon, lat, lon, lat], radiusKm)
-}
-
-export function doBoxesIntersect(first: BoundingBox, second: BoundingBox): boolean {
-  const [firstWest, firstSouth, firstEast, firstNorth] = first
-  const [west, south, east, north] = second
-  return firstWest <= east && firstEast >= west && firstSouth <= north && firstNorth >= south
+export function computeRadiusBounds({ lat, lon }: Coordinates, radiusKm: number): Bounds {
+  return expandBounds([lon, lat, lon, lat], radiusKm)
 }

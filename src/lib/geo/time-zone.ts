@@ -1,7 +1,6 @@
-import type { Coordinates, StateCode } from '@southerly/core'
+import type { Bounds, Coordinates, StateCode } from '@southerly/core'
 import { findNearestLocality } from '../gazetteer/localities'
 import { isInBounds } from './coverage'
-import type { BoundingBox } from './sphere'
 import { findContainingTimeZone } from './time-zone-boundaries'
 
 /** Zone boundaries follow state borders, apart from the two cases in `findState`. */
@@ -19,7 +18,7 @@ const STATES_BY_TIME_ZONE: Record<string, StateCode | undefined> = {
   'Australia/Darwin': 'NT',
 }
 
-const ACT_BOUNDS: BoundingBox = [148.76, -35.93, 149.4, -35.12]
+const ACT_BOUNDS: Bounds = [148.76, -35.93, 149.4, -35.12]
 const WA_BORDER_LON = 129
 
 function findState(point: Coordinates, timeZone: string): StateCode {

@@ -1,4 +1,3 @@
-import { max } from 'date-fns/max'
 import { enqueuePm25Alerts } from '../alerts/pm25-alerts'
 import { updateLatestObservations, upsertMonitors, upsertReadings } from '../db/air-ingest'
 import type { Transaction } from '../db/client'
@@ -25,13 +24,10 @@ async function storeAirResult(
 
 export const pollAirSource: SourcePoller = async (source, context) => {
   const result = await AIR_FETCHERS[source.id](context)
-  const observationTimes = result.readings
-    .filter((reading) => reading.pm25 !== null)
-    .map((reading) => reading.observedAt)
   return {
     // A response without any value keeps the stored times, so the source becomes late.
     builtAt: result.builtAt ?? undefined,
-    newestItemAt: observationTimes.length > 0 ? max(observationTimes) : undefined,
+    newestItemAt: result.builtAt ?? undefined,
     rejectedCount: result.rejected.length,
     isIncomplete: result.rejected.length > 0 && result.readings.length === 0,
     storeChanges: (transaction, now) => storeAirResult(transaction, source.id, result, now),

@@ -1,4 +1,5 @@
-import { getLevelRank, MINUTE_MS, type FireEvent } from '@southerly/core'
+import { MINUTE_MS, type FireEvent } from '@southerly/core'
+import { hasEscalated } from '../alerts/fire-rules'
 import type { TrackedFireEvent } from '../db/fire-events'
 import type { FireSnapshot, HashedFireRecord } from './fire-snapshot'
 import { matchReissues } from './match-reissues'
@@ -43,11 +44,6 @@ function isWithinReturnWindow(event: FireEvent, now: Date): boolean {
 
 function isHoldActive(event: TrackedFireEvent, now: Date): boolean {
   return event.isHeld && getAbsenceMs(event, now) < HOLD_DURATION_MS
-}
-
-function hasEscalated(previous: FireEvent, record: HashedFireRecord): boolean {
-  const becameWarning = record.kind === 'warning' && previous.kind !== 'warning'
-  return becameWarning || getLevelRank(record.warningLevel) > getLevelRank(previous.warningLevel)
 }
 
 /** Maps each record to the known event that it continues: by feed key, otherwise by area overlap. */
