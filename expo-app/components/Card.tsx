@@ -10,7 +10,7 @@ export function Card({ style, ...viewProps }: ViewProps): ReactNode {
   return <View style={[styles.card, style]} {...viewProps} />
 }
 
-/** `children` sit at the trailing edge: a freshness pill or a link. */
+/** `children`, a freshness pill or a link, sit at the trailing edge, or below a title that needs the width. */
 export function CardHeader({
   icon,
   title,
@@ -64,20 +64,24 @@ const styles = StyleSheet.create({
   header: {
     minHeight: 48,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    alignContent: 'center',
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: 7,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: COLORS.separator,
   },
   titleRow: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingVertical: SPACING.md,
+    paddingVertical: SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
   body: { padding: SPACING.lg, gap: SPACING.md },
   separator: { height: StyleSheet.hairlineWidth, backgroundColor: COLORS.separator },
 })
