@@ -23,7 +23,7 @@ export function FreshnessPill({
 
 const styles = StyleSheet.create({
   pill: {
-    maxWidth: '50%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

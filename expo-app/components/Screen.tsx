@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     paddingTop: SPACING.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: '45%' },
 })

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { COLORS, SPACING } from '@/constants/theme'
 import { AppText } from '../AppText'
+import { FreshnessPill } from '../FreshnessPill'
 import type { IconName } from '../Icon'
 import { IconText } from '../IconText'
 import { NoticeText } from '../Notice'
@@ -16,7 +17,13 @@ export const TREND_ICONS: Record<ReadingTrend['direction'], IconName> = {
   steady: 'arrow-forward',
 }
 
-export function AirOverview({ air }: { air: AirSummary }): ReactNode {
+interface AirOverviewProps {
+  air: AirSummary
+  /** False if the card's header shows the reading's age. */
+  isAgeShown: boolean
+}
+
+export function AirOverview({ air, isAgeShown }: AirOverviewProps): ReactNode {
   const reading = air.status === 'reading' ? air.primary : null
   const monitorLabel =
     air.status === 'reading' ? `PM2.5 at ${air.primary.monitorLabel}` : air.monitorLabel
@@ -30,6 +37,9 @@ export function AirOverview({ air }: { air: AirSummary }): ReactNode {
               <CategoryChip category={air.primary.category} isStale={air.primary.isStale} />
             ) : (
               <AppText variant="heading">{air.headline}</AppText>
+            )}
+            {isAgeShown && reading && (
+              <FreshnessPill label={reading.age} isStale={reading.isStale} />
             )}
           </View>
           {monitorLabel !== null && (
@@ -51,5 +61,5 @@ export function AirOverview({ air }: { air: AirSummary }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
   description: { flexGrow: 1, flexBasis: 160, gap: SPACING.xs },
-  headline: { alignItems: 'flex-start' },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
 })

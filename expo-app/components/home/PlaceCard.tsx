@@ -26,21 +26,25 @@ interface PlaceCardProps {
   failure: RequestFailure | null
 }
 
+function hasWarning({ fires }: ConditionsSummary): boolean {
+  return fires.highestLevel !== 'none'
+}
+
 /** A warning comes first, as it does in the spoken label. */
 function ConditionsContent({ summary }: { summary: ConditionsSummary }): ReactNode {
+  const isFireFirst = hasWarning(summary)
   const airSection = (
     <CardBody>
-      <AirOverview air={summary.air} />
+      <AirOverview air={summary.air} isAgeShown={isFireFirst} />
       <PeakTiles forecasts={summary.forecasts} />
     </CardBody>
   )
   const fireSection = <FireOverviewRow fires={summary.fires} />
-  const hasWarning = summary.fires.highestLevel !== 'none'
   return (
     <>
-      {hasWarning ? fireSection : airSection}
+      {isFireFirst ? fireSection : airSection}
       <Separator />
-      {hasWarning ? airSection : fireSection}
+      {isFireFirst ? airSection : fireSection}
     </>
   )
 }
@@ -62,7 +66,9 @@ export const PlaceCard = memo(function PlaceCard({
 }: PlaceCardProps): ReactNode {
   const time = useTimeContext(conditions?.isCovered ? conditions.timeZone : undefined)
   const summary = conditions?.isCovered ? summarizeConditions(conditions, time) : null
-  const reading = summary?.air.status === 'reading' ? summary.air.primary : null
+  // Above a warning, the reading's age would be mistaken for the warning's.
+  const headerReading =
+    summary?.air.status === 'reading' && !hasWarning(summary) ? summary.air.primary : null
   const status = getStatusMessage(conditions, failure)
   const sentences = summary ? describeConditions(summary) : [status?.title ?? 'Loading']
 
@@ -73,7 +79,9 @@ export const PlaceCard = memo(function PlaceCard({
     >
       <Card>
         <CardHeader icon={place.isCurrentLocation ? 'navigate' : 'location'} title={title}>
-          {reading && <FreshnessPill label={reading.age} isStale={reading.isStale} />}
+          {headerReading && (
+            <FreshnessPill label={headerReading.age} isStale={headerReading.isStale} />
+          )}
         </CardHeader>
         {summary && <ConditionsContent summary={summary} />}
         {status && <StatusMessage {...status} />}

@@ -114,8 +114,8 @@ const styles = StyleSheet.create({
   // At this opacity the text keeps a contrast of 4.5:1 over the brightest category colour.
   gradient: { opacity: 0.4 },
   staleGradient: { opacity: 0.2 },
-  topRow: { flexDirection: 'row', alignItems: 'center', marginTop: -SPACING.xs },
-  title: { flex: 1 },
+  topRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginTop: -SPACING.xs },
+  title: { flexGrow: 1 },
   unit: { marginTop: -SPACING.sm, marginBottom: SPACING.md },
   reading: { alignItems: 'center', marginTop: -SPACING.md },
   categoryRow: {

@@ -7,7 +7,6 @@ import { AirOverview } from '../../air/AirOverview'
 import { Button } from '../../Button'
 import { Separator } from '../../Card'
 import { FireOverview } from '../../fires/FireOverview'
-import { IconText } from '../../IconText'
 import { RefreshFailureNote } from '../../RefreshFailureNote'
 import { OUTSIDE_COVERAGE_STATUS, ResourceView } from '../../ResourceView'
 import { StatusMessage } from '../../StatusMessage'
@@ -18,10 +17,7 @@ function ConditionsOverview({ conditions }: { conditions: Conditions }): ReactNo
   const { air, fires } = summarizeConditions(conditions, time)
   return (
     <>
-      <AirOverview air={air} />
-      {air.status === 'reading' && (
-        <IconText icon="time-outline">{`Observed ${air.primary.age}${air.primary.isStale ? ' · stale' : ''}`}</IconText>
-      )}
+      <AirOverview air={air} isAgeShown />
       <Separator />
       <FireOverview fires={fires} />
     </>
