@@ -117,7 +117,7 @@ export function ForecastPanel({ forecast, time, onChange }: ForecastPanelProps):
             style={styles.expandButton}
           />
         )}
-      </View>{' '}
+      </View>
     </ScrollView>
   )
 }
