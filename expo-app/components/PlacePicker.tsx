@@ -2,6 +2,7 @@ import type { Place } from '@southerly/core'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { SPACING } from '@/constants/theme'
+import { usePlaceTitles } from '@/lib/hooks/usePlaceTitles'
 import { Chip } from './Chip'
 
 /** The width of the previous chip that stays visible, to show that the row scrolls. */
@@ -24,6 +25,7 @@ export function PlacePicker({
   onChange,
   children,
 }: PlacePickerProps): ReactNode {
+  const getPlaceTitle = usePlaceTitles()
   const scrollViewRef = useRef<ScrollView>(null)
   const [offsetsById, setOffsetsById] = useState<Record<string, number>>({})
   const selectedOffset = selectedId === undefined ? 0 : (offsetsById[selectedId] ?? 0)
@@ -48,7 +50,7 @@ export function PlacePicker({
             }
           >
             <Chip
-              label={place.name}
+              label={getPlaceTitle(place)}
               icon={place.isCurrentLocation ? 'navigate' : undefined}
               isSelected={place.id === selectedId}
               onPress={() => onChange(place)}

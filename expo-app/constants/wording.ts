@@ -13,6 +13,7 @@ export const WORDING = {
   hotspotNote: 'Satellite detections; may not be fires',
   outsideCoverage: 'Outside coverage',
   placeLimit: '20 places maximum',
+  lastKnownLocation: 'Last known location',
   placeRemoved: 'Place removed',
   noLongerListed: 'No longer listed by the agency',
   notificationsOff: 'Notifications are off in system settings',

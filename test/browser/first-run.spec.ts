@@ -125,3 +125,22 @@ test('the footer opens the dialler with 000', async ({ app, page, context, fixtu
 
   await expect.poll(() => requestedUrls).toEqual(['tel:000'])
 })
+
+test('a position that cannot be read again is the last known location on every screen', async ({
+  app,
+  page,
+  fixtureApi,
+}) => {
+  await grantLocation(page)
+  await app.launch({ apiUrl: fixtureApi.url })
+  await completeFirstRun(app, 'Use my location')
+  await expect(app.getPlaceCard('Current location')).toBeVisible()
+  await page.context().setGeolocation(null)
+
+  await app.relaunch()
+
+  await app.getPlaceCard('Last known location').click()
+  await expect(page.getByRole('heading', { name: 'Last known location' })).toBeVisible()
+  await app.openTab('Fires')
+  await expect(page.getByRole('radio', { name: 'Last known location' })).toBeChecked()
+})

@@ -7,6 +7,7 @@ import { createForecastsResource } from '@/lib/api/resources'
 import { useTimeContext } from '@/lib/contexts/ClockContext'
 import { isLater, selectLatestForecasts } from '@/lib/forecast/combine-forecasts'
 import { useConditions } from '@/lib/hooks/useConditions'
+import { usePlaceTitles } from '@/lib/hooks/usePlaceTitles'
 import { useRefreshControl } from '@/lib/hooks/useRefreshControl'
 import { useResource, type ResourceState } from '@/lib/hooks/useResource'
 import { useWatchSettings } from '@/lib/hooks/useUserData'
@@ -34,6 +35,7 @@ function Comparison({
   conditionsFetchedAt,
   forecastsState: { data, fetchedAt },
 }: ComparisonProps): ReactNode {
+  const getPlaceTitle = usePlaceTitles()
   const time = useTimeContext(timeZone)
   const { pm25Threshold } = useWatchSettings(place.id)
   const forecasts = useMemo(
@@ -52,7 +54,7 @@ function Comparison({
           <CardBody style={styles.summary}>
             <View style={styles.titleRow}>
               <AppText variant="title" role="heading" style={styles.title}>
-                {place.name}
+                {getPlaceTitle(place)}
               </AppText>
               <DisagreementBadge forecasts={forecasts} />
             </View>

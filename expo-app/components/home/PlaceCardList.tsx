@@ -1,7 +1,7 @@
 import type { Conditions } from '@southerly/core'
 import type { ReactNode } from 'react'
 import { FlatList } from 'react-native'
-import { useLocationTracking } from '@/lib/hooks/useCurrentLocation'
+import { usePlaceTitles } from '@/lib/hooks/usePlaceTitles'
 import { useRefreshControl } from '@/lib/hooks/useRefreshControl'
 import type { ResourceState } from '@/lib/hooks/useResource'
 import { useUserData } from '@/lib/hooks/useUserData'
@@ -16,7 +16,7 @@ const INITIAL_CARD_COUNT = 3
 /** `states` holds the conditions of each place, in the order of the stored places. */
 export function PlaceCardList({ states }: { states: ResourceState<Conditions>[] }): ReactNode {
   const { places } = useUserData()
-  const { isPositionOutdated } = useLocationTracking()
+  const getPlaceTitle = usePlaceTitles()
   const refreshControl = useRefreshControl()
   return (
     <FlatList
@@ -31,9 +31,7 @@ export function PlaceCardList({ states }: { states: ResourceState<Conditions>[] 
         <CardErrorBoundary>
           <PlaceCard
             place={place}
-            title={
-              place.isCurrentLocation && isPositionOutdated ? 'Last known location' : place.name
-            }
+            title={getPlaceTitle(place)}
             conditions={states[index].data}
             failure={states[index].failure}
           />

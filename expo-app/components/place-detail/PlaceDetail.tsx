@@ -6,6 +6,7 @@ import { COLORS, SPACING } from '@/constants/theme'
 import { WORDING } from '@/constants/wording'
 import { useTimeContext } from '@/lib/contexts/ClockContext'
 import { useConditions } from '@/lib/hooks/useConditions'
+import { usePlaceTitles } from '@/lib/hooks/usePlaceTitles'
 import { useRefreshControl } from '@/lib/hooks/useRefreshControl'
 import { useWatchSettings } from '@/lib/hooks/useUserData'
 import { WatchLinkRow } from '../alerts/WatchLinkRow'
@@ -51,11 +52,12 @@ function ConditionCards({
 }
 
 export function PlaceDetail({ place }: { place: Place }): ReactNode {
+  const getPlaceTitle = usePlaceTitles()
   const state = useConditions(place)
   const refreshControl = useRefreshControl()
   return (
     <DetailScreen
-      title={place.name}
+      title={getPlaceTitle(place)}
       states={[state]}
       actions={<PlaceShareButton place={place} state={state} />}
     >

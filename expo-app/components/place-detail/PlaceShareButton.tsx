@@ -2,6 +2,7 @@ import { DAY_MS, formatPlaceShareText, type Conditions, type Place } from '@sout
 import type { ReactNode } from 'react'
 import { SOURCES_RESOURCE } from '@/lib/api/resources'
 import { useRuntime } from '@/lib/contexts/RuntimeContext'
+import { usePlaceTitles } from '@/lib/hooks/usePlaceTitles'
 import { useResource, type ResourceState } from '@/lib/hooks/useResource'
 import { ShareButton } from '../ShareButton'
 
@@ -15,6 +16,7 @@ interface PlaceShareButtonProps {
 
 /** Renders nothing until there are conditions to share. */
 export function PlaceShareButton({ place, state }: PlaceShareButtonProps): ReactNode {
+  const getPlaceTitle = usePlaceTitles()
   const { clock } = useRuntime().api
   const sources = useResource(CREDITS_RESOURCE).data ?? []
   const { data: conditions, fetchedAt } = state
@@ -23,7 +25,7 @@ export function PlaceShareButton({ place, state }: PlaceShareButtonProps): React
     <ShareButton
       getText={() =>
         formatPlaceShareText({
-          placeName: place.name,
+          placeName: getPlaceTitle(place),
           conditions,
           fetchedAt,
           sources,

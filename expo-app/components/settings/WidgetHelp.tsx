@@ -67,7 +67,7 @@ export function WidgetHelp(): ReactNode {
           detail="A reading turns grey and reads “stale” after 3 hours, and is hidden after 24. Fire data reads “unavailable” after about 2 hours without an update."
         />
         <Row
-          label="Current location"
+          label={WORDING.lastKnownLocation}
           detail="The widget shows where you were when you last opened Southerly."
         />
         <Row

@@ -5,6 +5,7 @@ import { COLORS, CORNER_RADII, SPACING, WARNING_COLORS } from '@/constants/theme
 import { isFireDataStale } from '@/lib/fires/fire-list'
 import type { FireReport } from '@/lib/fires/fire-report'
 import { describeProximity } from '@/lib/fires/fire-text'
+import { useLocationTracking } from '@/lib/hooks/useCurrentLocation'
 import { getDisplayedLevel } from '@/lib/map/appearance'
 import { AppText } from '../../AppText'
 import { Card, CardBody } from '../../Card'
@@ -16,13 +17,17 @@ const NEUTRAL_ACTION_COLORS = { fill: COLORS.raised, text: COLORS.text }
 
 /** The level, title, the agency's call to action, distance and status. */
 export function FireHeadline({ report, now }: { report: FireReport; now: Date }): ReactNode {
+  const { isPositionOutdated } = useLocationTracking()
   const { fire } = report
   const isRetired = fire.retiredAt !== null
   const isCurrent =
     !isRetired && fire.missingSince === null && !isFireDataStale(report.currentAsOf, now)
   const level = isRetired ? 'none' : getDisplayedLevel(fire)
   const actionColors = level === 'none' ? NEUTRAL_ACTION_COLORS : WARNING_COLORS[level]
-  const distanceText = describeProximity(report, 'your location')
+  const distanceText = describeProximity(
+    report,
+    isPositionOutdated ? 'your last known location' : 'your location',
+  )
 
   return (
     <Card>

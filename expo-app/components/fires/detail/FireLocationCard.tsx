@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { COLORS, CORNER_RADII, SPACING, WARNING_COLORS } from '@/constants/theme'
 import { buildDiagram, describeGeometry } from '@/lib/fires/diagram'
 import type { FireReport } from '@/lib/fires/fire-report'
+import { usePlaceTitles } from '@/lib/hooks/usePlaceTitles'
 import { getDisplayedLevel } from '@/lib/map/appearance'
 import { AppText } from '../../AppText'
 import { Card, CardBody, CardHeader, Separator } from '../../Card'
@@ -36,11 +37,12 @@ function LegendItem({ label, swatchStyle }: LegendItemProps): ReactNode {
 }
 
 export function FireLocationCard({ report }: { report: FireReport }): ReactNode {
+  const getPlaceTitle = usePlaceTitles()
   const { fire, proximity } = report
   const color = getShapeColor(fire)
   const shapeLabel = fire.areaType ? AREA_LABELS[fire.areaType] : 'Reported point'
   const geometryText = describeGeometry(fire.geometry)
-  const placeSuffix = proximity ? ` relative to ${proximity.place.name}` : ''
+  const placeSuffix = proximity ? ` relative to ${getPlaceTitle(proximity.place)}` : ''
 
   function openMap(): void {
     router.navigate({
@@ -62,7 +64,7 @@ export function FireLocationCard({ report }: { report: FireReport }): ReactNode 
           <View style={styles.legend}>
             <LegendItem label={shapeLabel} swatchStyle={{ backgroundColor: color }} />
             {proximity && (
-              <LegendItem label={proximity.place.name} swatchStyle={styles.placeSwatch} />
+              <LegendItem label={getPlaceTitle(proximity.place)} swatchStyle={styles.placeSwatch} />
             )}
           </View>
           <AppText variant="detail" color={COLORS.muted} selectable>

@@ -2,6 +2,7 @@ import type { Bounds, MapFeature } from '@southerly/core'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { COLORS } from '@/constants/theme'
+import { usePlaceTitles } from '@/lib/hooks/usePlaceTitles'
 import { usePlace } from '@/lib/hooks/useUserData'
 import { getFeatureTitle } from '@/lib/map/feature-text'
 import type { MapNavigation } from '@/lib/map/hooks/useMapNavigation'
@@ -65,6 +66,7 @@ function FeatureSheet({
 }
 
 export function SelectionSheet(props: SelectionSheetProps): ReactNode {
+  const getPlaceTitle = usePlaceTitles()
   const { selection, validAt, navigation } = props
   const place = usePlace(selection.type === 'place' ? selection.id : undefined)
   // Each selection has its own key, so that its sheet opens afresh and takes the focus.
@@ -84,7 +86,7 @@ export function SelectionSheet(props: SelectionSheetProps): ReactNode {
     case 'place':
       return (
         place && (
-          <MapSheet key={place.id} title={place.name} onClose={navigation.closeSheet}>
+          <MapSheet key={place.id} title={getPlaceTitle(place)} onClose={navigation.closeSheet}>
             <PlaceSummary place={place} />
           </MapSheet>
         )
