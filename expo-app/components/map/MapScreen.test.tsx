@@ -1,5 +1,6 @@
 import { QueryClientProvider, onlineManager } from '@tanstack/react-query'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
 import { GoogleMapSurface } from '@/device/map/GoogleMapSurface'
 import { createQueryClient } from '@/lib/api/queries'
 import { ClockProvider } from '@/lib/contexts/ClockContext'
@@ -86,6 +87,9 @@ async function moveSlider(hourOffset) {
   fireEvent(screen.getByLabelText('Forecast hour'), 'valueChange', hourOffset)
   await advanceTime()
 }
+
+// The preset's font scale is 2, at which the forecast panel starts collapsed.
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }))
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }))
 afterEach(() => jest.useRealTimers())
