@@ -3,7 +3,7 @@ import { coordinatesSchema, instantSchema, stateCodeSchema } from './common'
 
 /** In ascending order of concentration. */
 export const CATEGORIES = ['good', 'fair', 'poor', 'veryPoor', 'extremelyPoor'] as const
-export const categorySchema = z.enum(CATEGORIES)
+const categorySchema = z.enum(CATEGORIES)
 export type Category = z.infer<typeof categorySchema>
 
 export const monitorSchema = coordinatesSchema.extend({

@@ -7,13 +7,7 @@ export const WARNING_LEVELS = ['none', 'advice', 'watchAndAct', 'emergency'] as 
 export const warningLevelSchema = z.enum(WARNING_LEVELS)
 export type WarningLevel = z.infer<typeof warningLevelSchema>
 
-export const fireKindSchema = z.enum([
-  'incident',
-  'warning',
-  'smokeNotice',
-  'plannedBurn',
-  'hotspot',
-])
+const fireKindSchema = z.enum(['incident', 'warning', 'smokeNotice', 'plannedBurn', 'hotspot'])
 export type FireKind = z.infer<typeof fireKindSchema>
 
 export const fireEventSchema = z.object({
@@ -53,7 +47,7 @@ export const nearbyFireSchema = fireEventSchema.extend({
 })
 export type NearbyFire = z.infer<typeof nearbyFireSchema>
 
-export const fireRevisionSchema = fireEventSchema
+const fireRevisionSchema = fireEventSchema
   .pick({ kind: true, warningLevel: true, status: true, action: true })
   .extend({ recordedAt: instantSchema })
 export type FireRevision = z.infer<typeof fireRevisionSchema>

@@ -11,7 +11,7 @@ export type SourceKind = z.infer<typeof sourceKindSchema>
  * - `failing`: the latest poll failed.
  * - `notConfigured`: the operator has not supplied the required key or permission.
  */
-export const sourceStatusSchema = z.enum(['ok', 'late', 'failing', 'notConfigured'])
+const sourceStatusSchema = z.enum(['ok', 'late', 'failing', 'notConfigured'])
 export type SourceStatus = z.infer<typeof sourceStatusSchema>
 
 /** The health fields that accompany data derived from a source. */

@@ -36,7 +36,7 @@ export function useMapLink(onOpen: (link: MapLink) => void): void {
       showToast('That fire could not be loaded.')
     }
     onOpen({ place: places.find(({ id }) => id === placeId), fire })
-    // A link pushes a second map if this tab has a detail screen open. Only this one is kept.
+    // Drops the params. The same key keeps the screen mounted.
     navigation.reset({ routes: [{ key, name: 'map' }] })
   })
 
