@@ -1,6 +1,7 @@
 import { SEED_PLACES } from '../../dev/browser/app-driver'
 import { changeNotifications, presetNotifications } from '../../dev/browser/notifications'
 import { buildMonitor } from '../../dev/fixture-api/fixtures'
+import { resumeFromBackground } from './support/app-state'
 import { applySmallScreenAndLargeText, listClippedText } from './support/layout'
 import { expect, expectNoSeriousAxeViolations, test } from './support/test'
 
@@ -106,6 +107,7 @@ test('the row goes once the permission is granted in the system settings', async
   await expect(app.getText(NOTIFICATIONS_OFF)).toBeVisible()
 
   await changeNotifications(page, { permission: 'granted' })
+  await resumeFromBackground(page)
 
   await expect(app.getText(NOTIFICATIONS_OFF)).toBeHidden()
 })

@@ -1,4 +1,5 @@
 import { SEED_PLACES, buildSeedPlaces } from '../../dev/browser/app-driver'
+import { resumeFromBackground } from './support/app-state'
 import { expect, test } from './support/test'
 
 const OFFLINE_BANNER = /^Offline – showing data from (\w{3} )?\d\d:\d\d$/
@@ -93,12 +94,7 @@ test('returning to the app refreshes the cards', async ({ app, page, fixtureApi 
   const card = await loadMundaringOnce(app, fixtureApi)
   fixtureApi.fixtures.monitors[0].name = 'Duncraig'
 
-  await page.evaluate(() => {
-    for (const value of ['hidden', 'visible']) {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true })
-      document.dispatchEvent(new Event('visibilitychange'))
-    }
-  })
+  await resumeFromBackground(page)
 
   await expect(card).toContainText('Duncraig')
 })
