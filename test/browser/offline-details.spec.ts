@@ -6,9 +6,12 @@ import { expect, test } from './support/test'
 const WARNING_TEXT = buildEmergency().description
 
 /** Opens only Home, and waits for the last resource that the prefetch requests. */
-async function loadHomeOnce(app, fixtureApi) {
+async function loadHomeOnce(app, fixtureApi, fireOverrides = {}) {
   fixtureApi.fixtures.monitors.push(buildMonitor({ name: 'Armadale', distanceKm: 31 }))
-  fixtureApi.fixtures.fires = [buildEmergency({ distanceKm: 20 }), buildFire({ id: 'advice' })]
+  fixtureApi.fixtures.fires = [
+    buildEmergency({ distanceKm: 20, ...fireOverrides }),
+    buildFire({ id: 'advice', ...fireOverrides }),
+  ]
   await app.launch({ apiUrl: fixtureApi.url, places: [SEED_PLACES.mundaring] })
   await waitForCachedResponses(app.page, ['fires', 'readings', 'model-scores'])
 }
@@ -31,7 +34,7 @@ test('loaded at 22:00 and relaunched offline at noon, cards and warning text sho
   const loadedAt = new Date('2027-01-07T22:00:00+11:00')
   fixtureApi.fixtures.monitors[0].latest.observedAt = loadedAt.toISOString()
   await page.clock.setFixedTime(loadedAt)
-  await loadHomeOnce(app, fixtureApi)
+  await loadHomeOnce(app, fixtureApi, { updatedAt: loadedAt.toISOString() })
 
   await app.disconnectNetwork()
   await page.clock.setFixedTime('2027-01-08T12:00:00+11:00')
