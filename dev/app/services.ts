@@ -15,6 +15,7 @@ export function createBrowserServices(): Services {
     cacheFiles: browserCacheFiles,
     pushChannel: createBrowserPushChannel(DEV_SETTINGS.pushUrl),
     widgetHost: browserWidgetHost,
+    readDeviceId: async () => 'browser',
     notifications: browserNotifications,
     MapSurface: DEV_SETTINGS.hasMapsKey ? LeafletSurface : null,
     focusView: (view) => (view as unknown as HTMLElement).focus({ preventScroll: true }),

@@ -19,16 +19,13 @@ export async function presetNotifications(
   )
 }
 
-/** Replaces the system's state, then returns the running app to the foreground. */
+/** Replaces the system's state. The running app reads it when it next returns to the foreground. */
 export async function changeNotifications(
   page: Page,
   script: Partial<NotificationScript>,
 ): Promise<void> {
   await page.evaluate(
-    ([key, text]) => {
-      localStorage.setItem(key, text)
-      document.dispatchEvent(new Event('visibilitychange'))
-    },
+    ([key, text]) => localStorage.setItem(key, text),
     [SCRIPT_KEY, JSON.stringify(script)],
   )
 }

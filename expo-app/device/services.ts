@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { getAndroidId, getIosIdForVendorAsync } from 'expo-application'
 import { openSettings } from 'expo-linking'
-import { AccessibilityInfo, Share } from 'react-native'
+import { AccessibilityInfo, Platform, Share } from 'react-native'
 import type { Services } from '@/lib/services'
 import { createCacheFiles } from './cache-files'
 import { getMapSurface } from './map'
@@ -17,6 +18,7 @@ export function createDeviceServices(): Services {
     // PUSH CHANNEL: replace null with the operator's AppPushChannel. See docs/alerts.md.
     pushChannel: null,
     widgetHost: deviceWidgetHost,
+    readDeviceId: async () => (Platform.OS === 'ios' ? getIosIdForVendorAsync() : getAndroidId()),
     notifications: createNotificationService(),
     MapSurface: getMapSurface(),
     focusView: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),

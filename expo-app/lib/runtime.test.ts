@@ -10,7 +10,12 @@ function createServices(storedText = JSON.stringify(versionOneDocument)) {
   const keyValueStorage = createMemoryKeyValueStorage(
     storedText === null ? {} : { [KEY]: storedText },
   )
-  return { apiUrl: '', keyValueStorage, cacheFiles: createMemoryCacheFiles() }
+  return {
+    apiUrl: '',
+    keyValueStorage,
+    cacheFiles: createMemoryCacheFiles(),
+    readDeviceId: async () => 'first-phone',
+  }
 }
 
 function storePlace(runtime, id) {
@@ -98,4 +103,27 @@ test('a failed write leaves the displayed state unchanged', async () => {
   await expect(storePlace(runtime, 'home')).rejects.toThrow('Disk full')
 
   expect(runtime.userData.getState().places).toEqual([])
+})
+
+test('a backup restored to another phone keeps everything but the install id', async () => {
+  const services = createServices()
+  await loadRuntime(services)
+
+  const restored = await readAfterRelaunch({
+    ...services,
+    readDeviceId: async () => 'second-phone',
+  })
+
+  const { installId: originalInstallId, ...expected } = versionOneDocument.value
+  expect(restored).toMatchObject(expected)
+  expect(restored.installId).not.toBe(originalInstallId)
+})
+
+test('an unreadable device id keeps the install id', async () => {
+  const services = createServices()
+  await loadRuntime(services)
+
+  const { installId } = await readAfterRelaunch({ ...services, readDeviceId: async () => null })
+
+  expect(installId).toBe(versionOneDocument.value.installId)
 })

@@ -4,6 +4,7 @@ import { loadAlertState, type AlertState } from './alerts/alert-state'
 import { ApiClient } from './api/client'
 import { ResponseCache } from './api/response-cache'
 import type { DataServices, KeyValueStorage } from './services'
+import { bindInstallIdToDevice } from './storage/device-binding'
 import { loadDocumentStore, type DocumentStore } from './storage/document-store'
 import { USER_DATA_DOCUMENT, type UserData } from './storage/user-data'
 import { createSyncApi } from './sync/sync-api'
@@ -12,8 +13,6 @@ import { SYNC_STATE_DOCUMENT, type SyncState } from './sync/sync-state'
 
 /** The stored state and the API client. It does not depend on React. */
 export interface Runtime {
-  /** Use this, not `services.keyValueStorage`, to load other documents. */
-  storage: KeyValueStorage
   userData: DocumentStore<UserData>
   syncState: DocumentStore<SyncState>
   alertState: DocumentStore<AlertState>
@@ -42,6 +41,7 @@ async function createRuntime(services: DataServices): Promise<Runtime> {
   const cache = new ResponseCache(services.cacheFiles)
   const storage = addCacheEviction(services.keyValueStorage, cache)
   const userData = await loadDocumentStore(storage, USER_DATA_DOCUMENT)
+  await bindInstallIdToDevice(storage, userData, await services.readDeviceId())
   const [syncState, alertState, widgetBindings] = await Promise.all([
     loadDocumentStore(storage, SYNC_STATE_DOCUMENT),
     loadAlertState(storage, userData),
@@ -56,7 +56,7 @@ async function createRuntime(services: DataServices): Promise<Runtime> {
     pushChannel: services.pushChannel,
     platform: Platform.OS,
   })
-  return { storage, userData, syncState, alertState, widgetBindings, api, syncEngine }
+  return { userData, syncState, alertState, widgetBindings, api, syncEngine }
 }
 
 const runtimes = new WeakMap<DataServices, Promise<Runtime>>()

@@ -31,6 +31,8 @@ export interface DataServices {
   /** Null if the build has none, in which case alerts reach only the in-app history. */
   pushChannel: AppPushChannel | null
   widgetHost: WidgetHost
+  /** An id that differs between phones and is never sent. Null while the system withholds it. */
+  readDeviceId(): Promise<string | null>
 }
 
 /** Everything platform-specific. The entry point passes an implementation to `Root`. */

@@ -118,6 +118,7 @@ export async function launchApp(initialUrl, { changeUserData, tappedPush } = {})
     }),
     cacheFiles: createMemoryCacheFiles(),
     pushChannel: null,
+    readDeviceId: async () => 'test-phone',
     widgetHost: { writeSnapshotText: () => {}, reloadWidgets: async () => {} },
     MapSurface: GoogleMapSurface,
     notifications: {

@@ -83,6 +83,7 @@ export async function createWidgetPhone(widgetHost = createMemoryWidgetHost()) {
     cacheFiles: createMemoryCacheFiles(),
     pushChannel: null,
     widgetHost,
+    readDeviceId: async () => 'test-phone',
   }
   const runtime = await loadRuntime(services)
   await runtime.userData.update((userData) => addPlace(userData, KATOOMBA, NOW))
