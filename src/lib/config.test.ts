@@ -1,19 +1,19 @@
 import { readFileSync } from 'node:fs'
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import { readDatabaseUrl, readProviderSettings } from './config'
 import { getSource, SOURCES } from './sources/catalog'
 
-it('names a missing DATABASE_URL', () => {
+test('names a missing DATABASE_URL', () => {
   expect(() => readDatabaseUrl({})).toThrow('DATABASE_URL is required')
 })
 
-it('omits an invalid value from the error', () => {
+test('omits an invalid value from the error', () => {
   expect(() => readDatabaseUrl({ DATABASE_URL: 'mysql://user:secret@host/name' })).toThrow(
     /^Invalid configuration: DATABASE_URL must be a postgres:\/\/ URL\. See \.env\.example\.$/,
   )
 })
 
-it.each([
+test.each([
   [{}, 'https://emergency.vic.gov.au'],
   [{ PROVIDER_BASE_URL: 'http://shared.example/' }, 'http://shared.example/vic-fires'],
   [
@@ -24,19 +24,19 @@ it.each([
   expect(readProviderSettings(environment, getSource('vic-fires')).baseUrl).toBe(expected)
 })
 
-it('names an invalid address variable', () => {
+test('names an invalid address variable', () => {
   expect(() =>
     readProviderSettings({ VIC_FIRES_URL: 'own.example' }, getSource('vic-fires')),
   ).toThrow('VIC_FIRES_URL must be an http or https URL')
 })
 
-it('treats a blank credential as not configured', () => {
+test('treats a blank credential as not configured', () => {
   expect(readProviderSettings({ VIC_AIR_API_KEY: ' ' }, getSource('vic-air')).isConfigured).toBe(
     false,
   )
 })
 
-it('lists every credential variable in .env.example', () => {
+test('lists every credential variable in .env.example', () => {
   const example = readFileSync('.env.example', 'utf8')
   for (const variable of SOURCES.flatMap((source) => source.credentialVariable ?? [])) {
     expect(example).toContain(`${variable}=`)

@@ -1,10 +1,10 @@
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import { SOURCES } from '@/lib/sources/catalog'
 import { isPollDue } from './schedule'
 
 const MINUTES_PER_DAY = 1440
 
-it.each(SOURCES)('polls $id every $cadenceMinutes minutes, across midnight too', (source) => {
+test.each(SOURCES)('polls $id every $cadenceMinutes minutes, across midnight too', (source) => {
   const dueMinutes = [...Array(2 * MINUTES_PER_DAY).keys()].filter((minute) =>
     isPollDue(source, minute % MINUTES_PER_DAY),
   )

@@ -57,7 +57,7 @@ function startRequestLoop(sendRequest) {
   }
 }
 
-it('loses no alert or watch and reports no false absence when PostgreSQL restarts under load', async ({
+test('loses no alert or watch and reports no false absence when PostgreSQL restarts under load', async ({
   deployment,
 }) => {
   const { sql, scenario, pushService } = deployment
@@ -102,7 +102,7 @@ it('loses no alert or watch and reports no false absence when PostgreSQL restart
   expect(storedWatches.count).toBeGreaterThanOrEqual(confirmedCount)
 })
 
-it('polls a source ahead of its 30-minute schedule after a restart', async ({ deployment }) => {
+test('polls a source ahead of its 30-minute schedule after a restart', async ({ deployment }) => {
   const worker = await deployment.startWorker(['nsw-burns'])
   const countSuccessfulPolls = () => worker.log.split('"status":"succeeded"').length - 1
   const previousCount = countSuccessfulPolls()

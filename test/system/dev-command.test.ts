@@ -1,6 +1,6 @@
 import { execa } from 'execa'
 import getPort from 'get-port'
-import { expect, it, onTestFinished } from 'vitest'
+import { expect, onTestFinished, test } from 'vitest'
 import { listenOnLoopback } from '../../dev/listen'
 
 const getFreePort = async () => String(await getPort({ host: '127.0.0.1' }))
@@ -16,7 +16,7 @@ async function runDevCommand(variables) {
   return execa('npm', ['run', '--silent', 'dev'], { env, all: true, reject: false })
 }
 
-it('prints one line with the remedy for a port in use', async () => {
+test('prints one line with the remedy for a port in use', async () => {
   const server = await listenOnLoopback(() => {})
   onTestFinished(server.close)
   const { port } = new URL(server.url)
@@ -26,7 +26,7 @@ it('prints one line with the remedy for a port in use', async () => {
   })
 })
 
-it('prints one line with the remedy for an unreachable database', async () => {
+test('prints one line with the remedy for an unreachable database', async () => {
   const databaseUrl = `postgres://postgres@127.0.0.1:${await getFreePort()}/southerly`
   expect(await runDevCommand({ DATABASE_URL: databaseUrl })).toMatchObject({
     exitCode: 1,

@@ -36,13 +36,13 @@ async function expectHealthProblem(requestApi, code) {
 }
 
 describe('with no worker running', () => {
-  it('reports fire data as unavailable on a new database', async ({ deployment }) => {
+  test('reports fire data as unavailable on a new database', async ({ deployment }) => {
     const requestApi = await deployment.startApi()
     expect((await fetchSummaries(requestApi)).fires.status).toBe('unavailable')
     await expectHealthProblem(requestApi, 'worker_down')
   })
 
-  it('dates the outage, and reports no fires only after a worker returns', async ({
+  test('dates the outage, and reports no fires only after a worker returns', async ({
     deployment,
   }) => {
     const requestApi = await deployment.startApi()
@@ -61,7 +61,7 @@ describe('with no worker running', () => {
   })
 })
 
-it('shows every provider failing as unavailable, then pushes the warning issued meanwhile', async ({
+test('shows every provider failing as unavailable, then pushes the warning issued meanwhile', async ({
   deployment,
 }) => {
   const { sql, clock, scenario, pushService } = deployment
@@ -94,7 +94,7 @@ it('shows every provider failing as unavailable, then pushes the warning issued 
   expect((await requestApi('/health')).body.unavailableSourceIds).toEqual([])
 })
 
-it('delivers every alert after the push channel is down for an hour', async ({ deployment }) => {
+test('delivers every alert after the push channel is down for an hour', async ({ deployment }) => {
   const { sql, clock, scenario, pushService } = deployment
   const requestApi = await deployment.startApi()
   clock.setOffset(-HOUR_MS)

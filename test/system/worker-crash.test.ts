@@ -28,7 +28,10 @@ function killAfterChunks(worker, proxy, chunkCount) {
 
 // The first two tests wait in real time for the next scheduled poll and for a lease to expire.
 describe.concurrent('a killed worker', () => {
-  it('between ingest and match is replaced within two minutes', async ({ deployment, expect }) => {
+  test('between ingest and match is replaced within two minutes', async ({
+    deployment,
+    expect,
+  }) => {
     const { sql, scenario, pushService } = deployment
     await deployment.addWatch(getSite(0))
     const worker = await deployment.startWorker()
@@ -54,7 +57,7 @@ describe.concurrent('a killed worker', () => {
     expect(pushService.acceptedPushes).toMatchObject([{ payload: { warningLevel: 'emergency' } }])
   })
 
-  it('in mid-delivery is replaced within two minutes', async ({ deployment, expect }) => {
+  test('in mid-delivery is replaced within two minutes', async ({ deployment, expect }) => {
     const { scenario, pushService } = deployment
     await deployment.addWatch(getSite(0))
     scenario.putFire(buildSiteWarning(0, 'emergency'))
@@ -71,7 +74,10 @@ describe.concurrent('a killed worker', () => {
     expect(pushService.acceptedPushes).toEqual([pushService.attemptedPushes[0]])
   })
 
-  it('at random points of a made-up day loses no rise in level', async ({ deployment, expect }) => {
+  test('at random points of a made-up day loses no rise in level', async ({
+    deployment,
+    expect,
+  }) => {
     const { sql, proxy, clock, scenario, pushService } = deployment
     const random = createRandom(20270108)
     const sites = []

@@ -28,7 +28,7 @@ async function countRunningModelPolls(sql) {
   return jobs.count
 }
 
-it('polls every configured source at start-up', async ({ deployment }) => {
+test('polls every configured source at start-up', async ({ deployment }) => {
   await deployment.startProductionWorker({ VIC_AIR_API_KEY: '' })
   const states = await selectSourceStates(deployment.sql)
   expect(states).toHaveLength(SOURCES.length)
@@ -37,13 +37,13 @@ it('polls every configured source at start-up', async ({ deployment }) => {
   ])
 })
 
-it('exits with one line that names an invalid variable', async () => {
+test('exits with one line that names an invalid variable', async () => {
   const worker = spawnWorker(['src/worker/main.ts'], { DATABASE_URL: 'not a URL' })
   expect(await worker.exitCode).toBe(1)
   expect(JSON.parse(worker.log).err.message).toContain('DATABASE_URL must be a postgres:// URL')
 })
 
-it('pushes a warning while every model download hangs', async ({ deployment }) => {
+test('pushes a warning while every model download hangs', async ({ deployment }) => {
   await deployment.addWatch({ ...getSite(0), pm25Threshold: 250 })
   await deployment.startWorker([...MODEL_IDS, 'vic-fires'])
   await startHangingModelPolls(deployment)
@@ -54,7 +54,7 @@ it('pushes a warning while every model download hangs', async ({ deployment }) =
   expect(await countRunningModelPolls(deployment.sql)).toBe(3)
 })
 
-it('exits cleanly on SIGTERM during downloads, without marking them failed', async ({
+test('exits cleanly on SIGTERM during downloads, without marking them failed', async ({
   deployment,
 }) => {
   const worker = await deployment.startWorker(MODEL_IDS)
@@ -65,7 +65,7 @@ it('exits cleanly on SIGTERM during downloads, without marking them failed', asy
   expect(states.map((state) => state.lastError)).toEqual([null, null, null])
 })
 
-it('logs JSON lines without keys, tokens, coordinates or place names', async ({ deployment }) => {
+test('logs JSON lines without keys, tokens, coordinates or place names', async ({ deployment }) => {
   const { scenario, pushService } = deployment
   const token = await deployment.addWatch({ name: 'Private Name', lat: -36.5123, lon: 142.0456 })
   scenario.putFire(buildSiteWarning(0, 'emergency'))
@@ -85,7 +85,7 @@ it('logs JSON lines without keys, tokens, coordinates or place names', async ({ 
   }
 })
 
-it('prunes expired rows', async ({ deployment }) => {
+test('prunes expired rows', async ({ deployment }) => {
   const { sql, clock } = deployment
   const worker = await deployment.startWorker(['nsw-air'])
   const startedAt = clock.getNow()
@@ -99,7 +99,7 @@ it('prunes expired rows', async ({ deployment }) => {
   expect(await countOldReadings()).toBe(0)
 })
 
-it('sends nothing twice with two workers', async ({ deployment }) => {
+test('sends nothing twice with two workers', async ({ deployment }) => {
   const siteIndexes = [...Array(20).keys()]
   const levels = ['advice', 'watchAndAct', 'emergency']
   const tokens = await Promise.all(

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it } from 'vitest'
+import { afterEach, beforeEach, expect, test } from 'vitest'
 import { CleanupStack } from '@/lib/cleanup-stack'
 import { selectActiveFireEvents } from '@/lib/db/fire-events'
 import { setUpTestDatabase } from '../../../test/support/database'
@@ -50,7 +50,7 @@ async function startFire() {
   return [...scenario.fires.keys()][0]
 }
 
-it('pushes a started fire and its rise in level', async () => {
+test('pushes a started fire and its rise in level', async () => {
   await submitForm('raiseLevel', { key: await startFire() })
   expect(worker.sentPushes.map(({ payload }) => payload.warningLevel)).toEqual([
     'advice',
@@ -58,18 +58,18 @@ it('pushes a started fire and its rise in level', async () => {
   ])
 })
 
-it('retires a withdrawn fire', async () => {
+test('retires a withdrawn fire', async () => {
   await submitForm('withdrawFire', { key: await startFire() })
   expect(await selectActiveFireEvents(database.sql)).toEqual([])
 })
 
-it('pushes a reading that replaces the current hour', async () => {
+test('pushes a reading that replaces the current hour', async () => {
   const [{ id }] = await database.sql`select id from monitors where name = 'Katoomba'`
   await submitForm('setReading', { monitorId: id, pm25: 260 })
   expect(worker.sentPushes).toMatchObject([{ payload: { type: 'pm25' } }])
 })
 
-it('breaks and restores a feed', async () => {
+test('breaks and restores a feed', async () => {
   const sourceId = 'nsw-fires'
   expect(await submitForm('breakFeed', { sourceId, fault: 'htmlPage' })).toContain(
     'The poll failed',
@@ -79,7 +79,7 @@ it('breaks and restores a feed', async () => {
   )
 })
 
-it('shows an unknown place as text', async () => {
+test('shows an unknown place as text', async () => {
   const page = await submitForm('startFire', { place: '<b>Nowhere', type: 'advice', distanceKm: 5 })
   expect(page).toContain('No place is named &quot;&lt;b&gt;Nowhere&quot;.')
 })

@@ -1,5 +1,5 @@
 import { STATE_CODES } from '@southerly/core'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import { FIRE_FETCHERS } from '@/lib/fetchers/fire'
 import { measureProximity, prepareGeometry } from '@/lib/geo/distance'
 import { FIRE_SOURCES } from '@/lib/sources/fire'
@@ -35,7 +35,7 @@ async function fetchEvents(...fires: FireInput[]) {
 }
 
 describe.each(STATE_CODES)('a fire scripted in %s', (state) => {
-  it.each([
+  test.each([
     ['warning', 'advice'],
     ['warning', 'watchAndAct'],
     ['warning', 'emergency'],
@@ -56,14 +56,14 @@ describe.each(STATE_CODES)('a fire scripted in %s', (state) => {
     ])
   })
 
-  it('has an area around its position', async () => {
+  test('has an area around its position', async () => {
     const fire = buildFire({ state, areaRadiusKm: 5 })
     const [{ geometry }] = await fetchEvents(fire)
     const threeKmNorth = { lat: fire.lat + 0.027, lon: fire.lon }
     expect(measureProximity(prepareGeometry(geometry), threeKmNorth).distanceKm).toBe(0)
   })
 
-  it('keeps markup characters in its locality and text', async () => {
+  test('keeps markup characters in its locality and text', async () => {
     const fire = buildFire({ state, locality: "O'Hare & Sons <Rd>", text: 'Wind < 20 & "falling"' })
     expect(await fetchEvents(fire)).toMatchObject([
       {
@@ -75,7 +75,7 @@ describe.each(STATE_CODES)('a fire scripted in %s', (state) => {
 })
 
 // The Western Australian feed has no status.
-it.each(STATE_CODES.filter((state) => state !== 'WA'))(
+test.each(STATE_CODES.filter((state) => state !== 'WA'))(
   'an incident scripted in %s can be finished',
   async (state) => {
     const fire = buildFire({ state, kind: 'incident', warningLevel: 'none', status: 'Safe' })
@@ -83,12 +83,12 @@ it.each(STATE_CODES.filter((state) => state !== 'WA'))(
   },
 )
 
-it.each(STATES_WITH_NOTICES)('a smoke notice scripted in %s is read back', async (state) => {
+test.each(STATES_WITH_NOTICES)('a smoke notice scripted in %s is read back', async (state) => {
   const events = await fetchEvents(buildFire({ state, kind: 'smokeNotice' }))
   expect(events).toMatchObject([{ kind: 'smokeNotice' }])
 })
 
-it.each([...STATES_WITH_NOTICES, 'ACT'] as const)(
+test.each([...STATES_WITH_NOTICES, 'ACT'] as const)(
   'an action scripted in %s is read back',
   async (state) => {
     const events = await fetchEvents(buildFire({ state, action: 'Take Shelter Now' }))
@@ -96,7 +96,7 @@ it.each([...STATES_WITH_NOTICES, 'ACT'] as const)(
   },
 )
 
-it.each([
+test.each([
   ['NSW', 'nsw-burns'],
   ['WA', 'wa-burns'],
 ] as const)('a mapped burn in %s is published by %s', async (state, sourceId) => {
@@ -113,22 +113,25 @@ describe('a warning re-issued at a higher level', () => {
     return [original.feedKey, reissue.feedKey]
   }
 
-  it.each(STATE_CODES.filter((state) => state !== 'VIC'))('keeps its key in %s', async (state) => {
-    const [originalKey, reissueKey] = await fetchKeys(state)
-    expect(reissueKey).toBe(originalKey)
-  })
+  test.each(STATE_CODES.filter((state) => state !== 'VIC'))(
+    'keeps its key in %s',
+    async (state) => {
+      const [originalKey, reissueKey] = await fetchKeys(state)
+      expect(reissueKey).toBe(originalKey)
+    },
+  )
 
-  it('gets a new key in VIC', async () => {
+  test('gets a new key in VIC', async () => {
     const [originalKey, reissueKey] = await fetchKeys('VIC')
     expect(reissueKey).not.toBe(originalKey)
   })
 })
 
-it.each(FIRE_SOURCES)('$id yields nothing from its filler items', async ({ id }) => {
+test.each(FIRE_SOURCES)('$id yields nothing from its filler items', async ({ id }) => {
   expect(await fetchSource(id, [])).toMatchObject({ events: [], rejected: [] })
 })
 
-it.each(FIRE_SOURCES.filter((source) => source.frozenAfterMinutes !== null))(
+test.each(FIRE_SOURCES.filter((source) => source.frozenAfterMinutes !== null))(
   '$id has a build time that follows the clock',
   async ({ id }) => {
     expect((await fetchSource(id, [])).builtAt).toEqual(NOW)

@@ -1,5 +1,5 @@
 import { HOUR_MS, listGeometryParts, MINUTE_MS } from '@southerly/core'
-import { beforeAll, expect, it } from 'vitest'
+import { beforeAll, expect, test } from 'vitest'
 import { FIRE_FETCHERS } from '@/lib/fetchers/fire'
 import type { FireRecord } from '@/lib/fetchers/types'
 import { measureProximity, prepareGeometry } from '@/lib/geo/distance'
@@ -32,17 +32,17 @@ function listEventsNear(lat: number, lon: number, radiusKm: number) {
     )
 }
 
-it('publishes every sample exactly once, with its kind and level', () => {
+test('publishes every sample exactly once, with its kind and level', () => {
   const listLabels = (fires) =>
     fires.map((fire) => `${fire.state} ${fire.kind} ${fire.warningLevel}`).sort()
   expect(listLabels(eventsBySource.flat())).toEqual(listLabels(listSampleFires(NOW)))
 })
 
-it('gives every source an event', () => {
+test('gives every source an event', () => {
   expect(eventsBySource).not.toContainEqual([])
 })
 
-it.each([
+test.each([
   ['Sydney', -33.87, 151.21],
   ['Melbourne', -37.81, 144.96],
   ['Brisbane', -27.47, 153.03],
@@ -55,11 +55,11 @@ it.each([
   expect(listEventsNear(lat, lon, 25)).not.toEqual([])
 })
 
-it('has nothing near Broome', () => {
+test('has nothing near Broome', () => {
   expect(listEventsNear(-17.96, 122.24, 300)).toEqual([])
 })
 
-it('has two warnings, an incident and a burn within 25 km of Katoomba', () => {
+test('has two warnings, an incident and a burn within 25 km of Katoomba', () => {
   const labels = listEventsNear(-33.712, 150.311, 25).map(
     (event) => `${event.kind} ${event.warningLevel}`,
   )
@@ -71,22 +71,22 @@ it('has two warnings, an incident and a burn within 25 km of Katoomba', () => {
   ])
 })
 
-it('covers Mundaring with a Watch and Act', () => {
+test('covers Mundaring with a Watch and Act', () => {
   expect(listEventsNear(-31.9, 116.17, 0)).toMatchObject([{ warningLevel: 'watchAndAct' }])
 })
 
-it('has a polygon with a hole', () => {
+test('has a polygon with a hole', () => {
   const parts = eventsBySource.flat().flatMap((event) => listGeometryParts(event.geometry))
   expect(parts.some((part) => part.type === 'Polygon' && part.coordinates.length > 1)).toBe(true)
 })
 
-it('dates every sample within the last three hours', () => {
+test('dates every sample within the last three hours', () => {
   const agesMs = listSampleFires(NOW).map((fire) => NOW.getTime() - fire.updatedAt.getTime())
   expect(Math.min(...agesMs)).toBeGreaterThanOrEqual(0)
   expect(Math.max(...agesMs)).toBeLessThan(3 * HOUR_MS)
 })
 
-it('re-issues few samples from one minute to the next', () => {
+test('re-issues few samples from one minute to the next', () => {
   const laterFires = listSampleFires(new Date(NOW.getTime() + MINUTE_MS))
   const reissued = listSampleFires(NOW).filter(
     (fire, index) => fire.revision !== laterFires[index].revision,

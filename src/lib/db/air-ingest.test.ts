@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest'
+import { beforeEach, expect, test } from 'vitest'
 import { setUpTestDatabase } from '../../../test/support/database'
 import {
   pruneReadings,
@@ -38,38 +38,38 @@ beforeEach(async () => {
   await storeReading(5, 20)
 })
 
-it('reports a later hour as new', async () => {
+test('reports a later hour as new', async () => {
   expect(await storeReading(6, 30)).toEqual([
     { monitorId: 'nsw-1', observedAt: '2027-01-08T06:00:00.000Z', pm25: 30 },
   ])
 })
 
-it('reports an hour first sent as null when it is filled', async () => {
+test('reports an hour first sent as null when it is filled', async () => {
   expect(await storeReading(6, null)).toEqual([])
   expect(await storeReading(6, 30)).toHaveLength(1)
 })
 
-it('ignores an earlier hour', async () => {
+test('ignores an earlier hour', async () => {
   expect(await storeReading(4, 90)).toEqual([])
   expect(await selectLatestValue()).toBe(20)
 })
 
-it('applies a correction of the latest hour without reporting it', async () => {
+test('applies a correction of the latest hour without reporting it', async () => {
   expect(await storeReading(5, 22)).toEqual([])
   expect(await selectLatestValue()).toBe(22)
 })
 
-it('keeps a value that is later sent as null', async () => {
+test('keeps a value that is later sent as null', async () => {
   await storeReading(5, null)
   expect(await database.sql`select pm25 from readings`).toEqual([{ pm25: 20 }])
 })
 
-it('writes a monitor only if it changed', async () => {
+test('writes a monitor only if it changed', async () => {
   expect(await upsertMonitors(database.sql, [MONITOR])).toBe(0)
   expect(await upsertMonitors(database.sql, [{ ...MONITOR, name: 'Renamed' }])).toBe(1)
 })
 
-it('prunes readings older than 9 days', async () => {
+test('prunes readings older than 9 days', async () => {
   await storeReading(6, 30)
   await pruneReadings(database.sql, getInstantAtHour(6 + 9 * 24))
   expect(await database.sql`select pm25 from readings`).toEqual([{ pm25: 30 }])

@@ -1,10 +1,10 @@
 import { tz } from '@date-fns/tz'
 import { format } from 'date-fns/format'
 import fc from 'fast-check'
-import { afterEach, describe, expect, it, vi } from 'vitest'
+import { afterEach, describe, expect, test, vi } from 'vitest'
 import { parseFeedTime } from './time'
 
-it.each([
+test.each([
   ['2027-01-08T01:02:03.1234567Z', '2027-01-08T01:02:03.123Z'],
   ['2027-01-08t12:00:00+10:30', '2027-01-08T01:30:00.000Z'],
   ['2027-01-08 12:00:00', '2027-01-08T01:00:00.000Z'],
@@ -17,14 +17,14 @@ it.each([
   expect(parseFeedTime(text, 'Australia/Sydney')?.toISOString()).toBe(expected)
 })
 
-it.each(['', 'today', '31/02/2027', '8/01/27', '0001-01-01T00:00:00Z'])(
+test.each(['', 'today', '31/02/2027', '8/01/27', '0001-01-01T00:00:00Z'])(
   'returns null for "%s"',
   (text) => {
     expect(parseFeedTime(text, 'UTC')).toBeNull()
   },
 )
 
-it('reads back any instant in any of the agencies’ formats', () => {
+test('reads back any instant in any of the agencies’ formats', () => {
   const instants = fc.integer({ min: 1.6e9, max: 2e9 }).map((seconds) => new Date(seconds * 1000))
   const patterns = fc.constantFrom(
     'dd/MM/yyyy h:mm:ss a',
@@ -44,7 +44,7 @@ describe.each(['America/Denver', 'Australia/Sydney', 'Australia/Lord_Howe'])(
   (serverZone) => {
     afterEach(() => vi.unstubAllEnvs())
 
-    it.each([
+    test.each([
       ['14/03/2027 2:30:00 AM', 'UTC', '2027-03-14T02:30:00.000Z'],
       ['3/10/2027 2:15:00 AM', 'UTC', '2027-10-03T02:15:00.000Z'],
       ['4/04/2027 2:30:00 AM', 'UTC', '2027-04-04T02:30:00.000Z'],

@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import { listLocalities } from '../gazetteer/localities'
 import { FIRE_SOURCES } from '../sources/fire'
 import { isCovered } from './coverage'
@@ -10,7 +10,7 @@ function listStates(sources) {
 }
 
 describe('listCoveringSources', () => {
-  it.each([
+  test.each([
     ['Katoomba', -33.71, 150.31, ['NSW']],
     ['Canberra', -35.28, 149.13, ['ACT', 'NSW']],
     ['Albury', -36.08, 146.92, ['NSW', 'VIC']],
@@ -24,13 +24,13 @@ describe('listCoveringSources', () => {
     expect(listStates(listCoveringSources({ lat, lon }, 10))).toEqual(expectedStates)
   })
 
-  it('adds a neighbouring state once the radius reaches it', () => {
+  test('adds a neighbouring state once the radius reaches it', () => {
     const kununurra = { lat: -15.78, lon: 128.74 }
     expect(listStates(listCoveringSources(kununurra, 10))).toEqual(['WA'])
     expect(listStates(listCoveringSources(kununurra, 50))).toEqual(['NT', 'WA'])
   })
 
-  it('lists the own state of every locality at the smallest radius', () => {
+  test('lists the own state of every locality at the smallest radius', () => {
     const uncovered = listLocalities().filter(
       (locality) => !listStates(listCoveringSources(locality, 10)).includes(locality.state),
     )
@@ -38,7 +38,7 @@ describe('listCoveringSources', () => {
     expect(uncovered.filter(({ name }) => !name.startsWith('Jervis Bay'))).toEqual([])
   })
 
-  it('lists a source for every covered point', () => {
+  test('lists a source for every covered point', () => {
     const generateDegrees = (min, max) =>
       fc.integer({ min: min * 100, max: max * 100 }).map((value) => value / 100)
     const points = fc
@@ -52,11 +52,11 @@ describe('listCoveringSources', () => {
 })
 
 describe('listSourcesInBounds', () => {
-  it('lists one state for a viewport inside it', () => {
+  test('lists one state for a viewport inside it', () => {
     expect(listStates(listSourcesInBounds([144.5, -38.2, 145.5, -37.3]))).toEqual(['VIC'])
   })
 
-  it.each([
+  test.each([
     [110, -45, 155, -9],
     [-180, -85, 180, 85],
   ])('lists every source for %d,%d,%d,%d', (...bounds) => {

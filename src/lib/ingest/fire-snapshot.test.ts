@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import { buildIncidentRecord } from '../../../test/support/fire-records'
 import { buildFireSnapshot } from './fire-snapshot'
 
@@ -6,7 +6,7 @@ const incident = buildIncidentRecord('a')
 const rejectedIncident = { feedKey: 'b', isWarning: false, reason: 'No geometry' }
 const rejectedWarning = { ...rejectedIncident, isWarning: true }
 
-it.each([
+test.each([
   ['an empty feed', [], [], false],
   ['a rejected incident', [incident], [rejectedIncident], false],
   ['a rejected warning', [incident], [rejectedWarning], true],

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest'
+import { beforeEach, describe, expect, test, vi } from 'vitest'
 import { setUpTestDatabase } from '../../../test/support/database'
 import { createWatchingPhone, HOME } from '../../../test/support/phone'
 import { setUpPoller } from '../../../test/support/poller'
@@ -43,7 +43,7 @@ async function startPausedPoll() {
 beforeEach(() => poller.scenario.putFire(ADVICE))
 
 describe('storage', () => {
-  it('keeps one row with its revisions across re-issues', async () => {
+  test('keeps one row with its revisions across re-issues', async () => {
     for (const fire of [ADVICE, ADVICE, EMERGENCY]) {
       poller.scenario.putFire(fire)
       await poller.runPoll()
@@ -56,7 +56,7 @@ describe('storage', () => {
     ])
   })
 
-  it('writes no event for an unchanged response', async () => {
+  test('writes no event for an unchanged response', async () => {
     const selectRowVersions = () => database.sql`select xmin::text from fire_events`
     await poller.runPoll()
     const rowVersions = await selectRowVersions()
@@ -66,7 +66,7 @@ describe('storage', () => {
     expect((await selectDatasetVersions(database.sql)).get('fires')).toBe('1')
   })
 
-  it('gives a retired id to a re-issue within 10 minutes', async () => {
+  test('gives a retired id to a re-issue within 10 minutes', async () => {
     await poller.runPoll()
     const [{ id }] = await selectEvents()
     poller.scenario.fires.clear()
@@ -78,13 +78,13 @@ describe('storage', () => {
     expect(await selectEvents()).toMatchObject([{ id }])
   })
 
-  it('stores text that contains a NUL character or a lone surrogate', async () => {
+  test('stores text that contains a NUL character or a lone surrogate', async () => {
     poller.scenario.putFire({ ...ADVICE, text: 'Leave\0 now \ud83d' })
     await poller.runPoll()
     expect((await selectEvents())[0].description).toContain('Leave now')
   })
 
-  it.each([
+  test.each([
     { dayCount: 31, expectedCount: 1 },
     { dayCount: 36, expectedCount: 0 },
   ])(
@@ -103,7 +103,7 @@ describe('storage', () => {
 })
 
 describe('failures', () => {
-  it('keeps the stored events and records the cause', async () => {
+  test('keeps the stored events and records the cause', async () => {
     await poller.runPoll()
     const lastSuccessAt = poller.getNow()
     poller.scenario.faults.set('vic-fires', 'serverError')
@@ -118,7 +118,7 @@ describe('failures', () => {
     })
   })
 
-  it('commits a change only together with its alerts', async () => {
+  test('commits a change only together with its alerts', async () => {
     const phone = await createWatchingPhone()
     await database.sql`alter table outbox add constraint reject_rows check (false)`
     await poller.runPoll({ getNow: () => new Date() })
@@ -130,7 +130,7 @@ describe('failures', () => {
     expect(await phone.listAlerts()).toHaveLength(1)
   })
 
-  it('records a source that is not configured and sends no request', async () => {
+  test('records a source that is not configured and sends no request', async () => {
     const sendRequest = vi.fn()
     await poller.runPoll({
       sendRequest,
@@ -140,7 +140,7 @@ describe('failures', () => {
     expect(await poller.selectState()).toMatchObject({ isConfigured: false, lastAttemptAt: null })
   })
 
-  it('does not record a cancelled poll as a failure', async () => {
+  test('does not record a cancelled poll as a failure', async () => {
     const signal = AbortSignal.abort()
     const result = await poller.runPoll({ signal, sendRequest: createHttpClient({ signal }) })
     expect(result.status).toBe('skipped')
@@ -149,14 +149,14 @@ describe('failures', () => {
 })
 
 describe('locking', () => {
-  it('skips a poll while another holds the lock', async () => {
+  test('skips a poll while another holds the lock', async () => {
     const pausedPoll = await startPausedPoll()
     expect((await poller.runPoll()).status).toBe('skipped')
     pausedPoll.resume()
     expect((await pausedPoll.result).status).toBe('succeeded')
   })
 
-  it('never stores the older response of a poll that lost its connection', async () => {
+  test('never stores the older response of a poll that lost its connection', async () => {
     const pausedPoll = await startPausedPoll()
     await database.sql`
       select pg_terminate_backend(pid, 10000) from pg_stat_activity

@@ -1,6 +1,6 @@
 import { getLevelRank } from '@southerly/core'
 import fc from 'fast-check'
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import { createFireHistory } from '../../../test/support/fire-history'
 import { buildRectangle, buildWarningRecord } from '../../../test/support/fire-records'
 import { buildFireSnapshot, isSnapshotStored } from './fire-snapshot'
@@ -49,7 +49,7 @@ function assertEveryPoll(assertPoll) {
   )
 }
 
-it('lists every record exactly once with its current content', () => {
+test('lists every record exactly once with its current content', () => {
   assertEveryPoll(({ poll, history }) => {
     for (const record of poll.events) {
       const events = [...history.events.values()].filter(
@@ -60,13 +60,13 @@ it('lists every record exactly once with its current content', () => {
   })
 })
 
-it('writes each event at most once in a poll', () => {
+test('writes each event at most once in a poll', () => {
   assertEveryPoll(({ writes }) => {
     expect(new Set(writes.map((event) => event.id)).size).toBe(writes.length)
   })
 })
 
-it('retires only events that two consecutive polls lack', () => {
+test('retires only events that two consecutive polls lack', () => {
   assertEveryPoll(({ writes, poll, previousPoll }) => {
     for (const event of writes.filter(({ retiredAt }) => retiredAt !== null)) {
       const recentKeys = [poll, previousPoll].flatMap(({ events, otherFireKeys }) => [
@@ -78,7 +78,7 @@ it('retires only events that two consecutive polls lack', () => {
   })
 })
 
-it('reports a change for every rise in level', () => {
+test('reports a change for every rise in level', () => {
   assertEveryPoll(({ activeBefore, history, changes }) => {
     const changedIds = changes.map((change) => change.current.id)
     for (const { id, warningLevel } of activeBefore) {
@@ -89,7 +89,7 @@ it('reports a change for every rise in level', () => {
   })
 })
 
-it('is skipped by isSnapshotStored exactly when it writes nothing and holds no event', () => {
+test('is skipped by isSnapshotStored exactly when it writes nothing and holds no event', () => {
   assertEveryPoll(({ poll, activeBefore, writes }) => {
     const versions = activeBefore.map((event) => ({
       ...event,

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest'
+import { beforeEach, describe, expect, test } from 'vitest'
 import { createFireHistory, getInstantAtMinute } from '../../../test/support/fire-history'
 import {
   buildIncidentRecord,
@@ -17,7 +17,7 @@ const buildIncidents = (count) =>
 const buildRejection = (feedKey) => ({ feedKey, isWarning: false, reason: 'No geometry' })
 
 describe('identity', () => {
-  it('keeps the id of a feed key whose geometry moves', () => {
+  test('keeps the id of a feed key whose geometry moves', () => {
     history.applyPoll(0, [buildWarningRecord('a')])
     const { changes } = history.applyPoll(1, [
       buildWarningRecord('a', { geometry: buildRectangle(50) }),
@@ -25,7 +25,7 @@ describe('identity', () => {
     expect(changes).toMatchObject([{ previous: { id: 'event-1' }, current: { id: 'event-1' } }])
   })
 
-  it.each([
+  test.each([
     { width: 19, expectedId: 'event-1' },
     { width: 21, expectedId: 'event-2' },
   ])(
@@ -39,31 +39,31 @@ describe('identity', () => {
     },
   )
 
-  it('continues a warning as a community update', () => {
+  test('continues a warning as a community update', () => {
     history.applyPoll(0, [buildWarningRecord('a')])
     history.applyPoll(1, [buildWarningRecord('b', { kind: 'incident', warningLevel: 'none' })])
     expect(history.listActive()).toMatchObject([{ id: 'event-1', kind: 'incident' }])
   })
 
-  it('does not take the id of an event that is still in the feed', () => {
+  test('does not take the id of an event that is still in the feed', () => {
     history.applyPoll(0, [buildWarningRecord('a')])
     const { changes } = history.applyPoll(1, [buildWarningRecord('a'), buildWarningRecord('b')])
     expect(changes).toMatchObject([{ previous: null, current: { id: 'event-2' } }])
   })
 
-  it('does not take the id of an event that is unreadable', () => {
+  test('does not take the id of an event that is unreadable', () => {
     history.applyPoll(0, [buildWarningRecord('a')])
     history.applyPoll(1, [buildWarningRecord('b')], { rejected: [buildRejection('a')] })
     expect(history.listActive()).toHaveLength(2)
   })
 
-  it('does not match records with stable keys by overlap', () => {
+  test('does not match records with stable keys by overlap', () => {
     history.applyPoll(0, [buildWarningRecord('a', { matchesByOverlap: false })])
     const { changes } = history.applyPoll(1, [buildWarningRecord('b', { matchesByOverlap: false })])
     expect(changes[0].previous).toBeNull()
   })
 
-  it('gives the id to the best of two overlapping records', () => {
+  test('gives the id to the best of two overlapping records', () => {
     history.applyPoll(0, [buildWarningRecord('a')])
     history.applyPoll(1, [
       buildWarningRecord('worse', { geometry: buildRectangle(2) }),
@@ -72,7 +72,7 @@ describe('identity', () => {
     expect(getFirstEvent().feedKey).toBe('better')
   })
 
-  it('pairs re-issues of one area by kind and level', () => {
+  test('pairs re-issues of one area by kind and level', () => {
     const smokeNotice = { kind: 'smokeNotice' }
     const emergency = { warningLevel: 'emergency' }
     history.applyPoll(0, [buildWarningRecord('a', smokeNotice), buildWarningRecord('b', emergency)])
@@ -80,7 +80,7 @@ describe('identity', () => {
     expect(getFirstEvent().feedKey).toBe('d')
   })
 
-  it.each([
+  test.each([
     { minute: 11, expectedId: 'event-1' },
     { minute: 12, expectedId: 'event-2' },
   ])(
@@ -96,7 +96,7 @@ describe('identity', () => {
 })
 
 describe('changes', () => {
-  it('writes nothing for an unchanged poll', () => {
+  test('writes nothing for an unchanged poll', () => {
     history.applyPoll(0, [buildWarningRecord('a')])
     expect(history.applyPoll(1, [buildWarningRecord('a')])).toEqual({
       writes: [],
@@ -105,14 +105,14 @@ describe('changes', () => {
     })
   })
 
-  it('applies a rise that has an older timestamp', () => {
+  test('applies a rise that has an older timestamp', () => {
     history.applyPoll(0, [buildWarningRecord('a')])
     const backdated = { warningLevel: 'emergency', updatedAt: getInstantAtMinute(-30) }
     const { changes } = history.applyPoll(1, [buildWarningRecord('a', backdated)])
     expect(changes).toMatchObject([{ previous: { warningLevel: 'advice' }, current: backdated }])
   })
 
-  it.each([
+  test.each([
     [{ kind: 'smokeNotice' }, 1],
     [{ warningLevel: 'emergency' }, 1],
     [{ status: 'Contained' }, 1],
@@ -125,7 +125,7 @@ describe('changes', () => {
     )
   })
 
-  it.each([
+  test.each([
     ['a rise', {}, { warningLevel: 'watchAndAct' }, 5],
     ['becoming a warning', { kind: 'incident' }, {}, 5],
     ['a fall', { warningLevel: 'emergency' }, {}, 0],
@@ -142,32 +142,32 @@ describe('retirement', () => {
     history.applyPoll(0, [buildIncidentRecord('a')])
   })
 
-  it('keeps an event listed and dated after one poll without it', () => {
+  test('keeps an event listed and dated after one poll without it', () => {
     history.applyPoll(1, [])
     expect(getFirstEvent()).toMatchObject({ missingSince: getInstantAtMinute(1), retiredAt: null })
   })
 
-  it('retires an event after two consecutive polls without it', () => {
+  test('retires an event after two consecutive polls without it', () => {
     history.applyPoll(1, [])
     history.applyPoll(2, [])
     expect(getFirstEvent().retiredAt).toBe(getInstantAtMinute(2))
   })
 
-  it('does not retire an event after two separate absences', () => {
+  test('does not retire an event after two separate absences', () => {
     history.applyPoll(1, [])
     history.applyPoll(2, [buildIncidentRecord('a')])
     history.applyPoll(3, [])
     expect(getFirstEvent().retiredAt).toBeNull()
   })
 
-  it('lists a return within 10 minutes without reporting a change', () => {
+  test('lists a return within 10 minutes without reporting a change', () => {
     history.applyPoll(1, [])
     history.applyPoll(2, [])
     expect(history.applyPoll(11, [buildIncidentRecord('a')]).changes).toEqual([])
     expect(history.listActive()).toHaveLength(1)
   })
 
-  it('reports a later return as new under the same id', () => {
+  test('reports a later return as new under the same id', () => {
     history.applyPoll(1, [])
     const { changes } = history.applyPoll(12, [buildIncidentRecord('a')])
     expect(changes).toMatchObject([
@@ -175,7 +175,7 @@ describe('retirement', () => {
     ])
   })
 
-  it.each([
+  test.each([
     ['unreadable', { rejected: [buildRejection('a')] }],
     ['retyped', { otherFireKeys: ['a'] }],
   ])('keeps the last good version of an event that is %s', (_name, result) => {
@@ -183,14 +183,14 @@ describe('retirement', () => {
     expect(history.listActive()).toMatchObject([{ status: 'Responding', missingSince: null }])
   })
 
-  it('holds events when no record or key is readable', () => {
+  test('holds events when no record or key is readable', () => {
     for (const minute of [1, 2]) history.applyPoll(minute, [], { rejected: [buildRejection(null)] })
     expect(history.listActive()).toMatchObject([{ isHeld: true }])
   })
 })
 
 describe('mass disappearance', () => {
-  it.each([
+  test.each([
     { before: 10, after: 4, expectedCount: 10 },
     { before: 10, after: 5, expectedCount: 5 },
     { before: 9, after: 0, expectedCount: 0 },
@@ -203,20 +203,20 @@ describe('mass disappearance', () => {
     },
   )
 
-  it('reports only the 8 additions after 31 events, then 1, then 39', () => {
+  test('reports only the 8 additions after 31 events, then 1, then 39', () => {
     history.applyPoll(0, buildIncidents(31))
     for (let minute = 1; minute <= 20; minute += 1) history.applyPoll(minute, buildIncidents(1))
     expect(history.listActive()).toHaveLength(31)
     expect(history.applyPoll(21, buildIncidents(39)).changes).toHaveLength(8)
   })
 
-  it('takes additions from the partial response', () => {
+  test('takes additions from the partial response', () => {
     history.applyPoll(0, buildIncidents(31))
     const { changes } = history.applyPoll(1, [buildWarningRecord('new')])
     expect(changes).toMatchObject([{ previous: null, current: { feedKey: 'new' } }])
   })
 
-  it('retires held events after 90 minutes', () => {
+  test('retires held events after 90 minutes', () => {
     history.applyPoll(0, buildIncidents(31))
     for (const minute of [1, 90]) history.applyPoll(minute, buildIncidents(1))
     expect(history.listActive()).toHaveLength(31)
@@ -224,7 +224,7 @@ describe('mass disappearance', () => {
     expect(history.listActive()).toHaveLength(1)
   })
 
-  it('does not count re-issued warnings as vanished', () => {
+  test('does not count re-issued warnings as vanished', () => {
     const buildWarnings = (prefix, count) =>
       Array.from({ length: count }, (_, index) =>
         buildWarningRecord(`${prefix}-${index}`, { geometry: buildRectangle(20 * index) }),

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import { readFireFeed, summarizeOutcome } from '../../../../test/support/fire-feed'
 import { measureProximity, prepareGeometry } from '../../geo/distance'
 import { fetchActFires } from './act-fires'
@@ -20,7 +20,7 @@ function readItem(overrides) {
   return readFireFeed(fetchActFires, [item])
 }
 
-it.each([
+test.each([
   [{}, 'incident/none'],
   [{ alert_level: 'Advice' }, 'incident/advice'],
   [{ ...WARNING, warning_level: 'Emergency warning' }, 'warning/emergency'],
@@ -34,12 +34,12 @@ it.each([
   expect(summarizeOutcome(await readItem(overrides))).toBe(expected)
 })
 
-it('dates a warning by its time of call in Canberra', async () => {
+test('dates a warning by its time of call in Canberra', async () => {
   const { events } = await readItem({ ...WARNING, last_updated: '08 Jan 2027 14:00:00' })
   expect(events[0].updatedAt).toBe('2027-01-08T01:00:00.000Z')
 })
 
-it("reads the action from a warning's title", async () => {
+test("reads the action from a warning's title", async () => {
   const { events } = await readItem({
     ...WARNING,
     title: 'ADVICE: Bushfire - Wattle Flat - Monitor Conditions (Ridge Fire)',
@@ -47,13 +47,13 @@ it("reads the action from a warning's title", async () => {
   expect(events[0].action).toBe('Monitor Conditions')
 })
 
-it('reads the radius of a circle in metres', async () => {
+test('reads the radius of a circle in metres', async () => {
   const polygon = { type: 'circle', center: { lat: -36, lng: 146 }, radius: '2000' }
   const [{ geometry }] = (await readItem({ ...WARNING, polygon })).events
   const { distanceKm } = measureProximity(prepareGeometry(geometry), { lat: -36.1, lon: 146 })
   expect(distanceKm).toBeCloseTo(11.12 - 2, 2)
 })
 
-it('fails on an empty array', async () => {
+test('fails on an empty array', async () => {
   await expect(readFireFeed(fetchActFires, [])).rejects.toThrow('the list of items is empty')
 })

@@ -1,12 +1,12 @@
 import { geometrySchema, listGeometryParts } from '@southerly/core'
 import fc from 'fast-check'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import { POINT, POLYGON } from '../../../../test/support/fire-feed'
 import { buildCollection, buildPoint, normalizeGeometry, parseLatLonPolygon } from './geometry'
 
 const [RING] = POLYGON.coordinates
 
-it.each([
+test.each([
   ['a third ordinate', RING.map((position) => [...position, 0])],
   ['ordinates as strings', RING.map((position) => position.map(String))],
   ['no closing position', RING.slice(0, -1)],
@@ -14,30 +14,30 @@ it.each([
   expect(normalizeGeometry({ type: 'Polygon', coordinates: [ring] }).geometry).toEqual(POLYGON)
 })
 
-it('keeps a self-crossing polygon', () => {
+test('keeps a self-crossing polygon', () => {
   const polygon = parseLatLonPolygon('-36,146 -37,147 -36,147 -37,146')
   expect(normalizeGeometry(polygon).geometry.type).toBe('Polygon')
 })
 
-it('turns a ring without area into its point', () => {
+test('turns a ring without area into its point', () => {
   expect(normalizeGeometry(parseLatLonPolygon('-36,146')).geometry).toEqual(POINT)
 })
 
-it('omits a marker at 0,0 beside a valid polygon', () => {
+test('omits a marker at 0,0 beside a valid polygon', () => {
   expect(normalizeGeometry(buildCollection([buildPoint(0, 0), POLYGON]))).toEqual({
     geometry: POLYGON,
     hasInvalidPolygon: false,
   })
 })
 
-it.each([parseLatLonPolygon('-36,146 0,0 -37,146'), { type: 'Polygon', coordinates: 'lost' }])(
+test.each([parseLatLonPolygon('-36,146 0,0 -37,146'), { type: 'Polygon', coordinates: 'lost' }])(
   'reports the invalid polygon %j when it uses the fallback',
   (polygon) => {
     expect(normalizeGeometry(polygon, POINT)).toEqual({ geometry: POINT, hasInvalidPolygon: true })
   },
 )
 
-it.each([
+test.each([
   null,
   'Point',
   buildCollection([]),
@@ -62,7 +62,7 @@ describe('properties', () => {
       .map((coordinates) => ({ type: 'Polygon', coordinates })),
   )
 
-  it('flattens nested collections without changing a part', () => {
+  test('flattens nested collections without changing a part', () => {
     const property = fc.property(fc.array(parts, { minLength: 1 }), (expectedParts) => {
       const nested = expectedParts.reduce<unknown>(
         (inner, part) => buildCollection([inner, part]),
@@ -73,7 +73,7 @@ describe('properties', () => {
     fc.assert(property, { seed: 1 })
   })
 
-  it('reads back any ring written latitude first', () => {
+  test('reads back any ring written latitude first', () => {
     const property = fc.property(
       rings,
       fc.constantFrom(', ', ';|', ' \n'),
@@ -88,7 +88,7 @@ describe('properties', () => {
     fc.assert(property, { seed: 2 })
   })
 
-  it('returns valid GeoJSON for arbitrary coordinates', () => {
+  test('returns valid GeoJSON for arbitrary coordinates', () => {
     const geometries = fc.record({
       type: fc.constantFrom('Point', 'Polygon', 'MultiPoint', 'MultiPolygon'),
       coordinates: fc.oneof(fc.jsonValue(), positions, rings, fc.array(rings)),

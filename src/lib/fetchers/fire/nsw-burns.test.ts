@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import { POLYGON, readFireFeed, summarizeOutcome } from '../../../../test/support/fire-feed'
 import { fetchNswBurns } from './nsw-burns'
 
@@ -14,7 +14,7 @@ function readRows(...overrides) {
   return readFireFeed(fetchNswBurns, { results })
 }
 
-it.each([
+test.each([
   ['8/01/2027', '8/01/2027', 'plannedBurn/none'],
   ['30/12/2026', '02/02/2027', 'plannedBurn/none'],
   ['8/01/2027', '', 'plannedBurn/none'],
@@ -25,20 +25,20 @@ it.each([
   expect(summarizeOutcome(await readRows({ startDate, endDate }))).toBe(expected)
 })
 
-it('starts the day in Sydney', async () => {
+test('starts the day in Sydney', async () => {
   expect((await readRows({})).events[0].updatedAt).toBe('2027-01-07T13:00:00.000Z')
 })
 
-it('reads the polygon latitude first', async () => {
+test('reads the polygon latitude first', async () => {
   expect((await readRows({})).events[0].geometry).toEqual(POLYGON)
 })
 
-it('merges the rows of one reference', async () => {
+test('merges the rows of one reference', async () => {
   const { events } = await readRows({}, { polygons: [{ polygon: '-35;147|-35;148|-34;147|' }] })
   expect(events).toMatchObject([{ geometry: { geometries: [POLYGON, { type: 'Polygon' }] } }])
 })
 
-it('separates rows without a reference by location', async () => {
+test('separates rows without a reference by location', async () => {
   const { events } = await readRows(
     { guarReference: '' },
     { guarReference: '', location: 'Gum Flat' },

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import { POLYGON, readFireFeed, summarizeOutcome } from '../../../../test/support/fire-feed'
 import { fetchNswFires } from './nsw-fires'
 
@@ -15,7 +15,7 @@ function readItem({ type = 'Bush Fire', status = 'Out of control', extraLine = '
   return readFireFeed(fetchNswFires, { features: [{ geometry: POLYGON, properties }] })
 }
 
-it.each([
+test.each([
   ['Emergency Warning', 'Bush Fire', 'Out of control', 'warning/emergency'],
   ['WATCH AND ACT', 'Unheard Of', 'Under control', 'warning/watchAndAct'],
   ['Planned Burn', 'Bush Fire', 'Under control', 'plannedBurn/none'],
@@ -33,31 +33,31 @@ it.each([
   expect(summarizeOutcome(await readItem({ category, type, status }))).toBe(expected)
 })
 
-it('reads the key, title and status', async () => {
+test('reads the key, title and status', async () => {
   expect((await readItem({})).events).toMatchObject([
     { feedKey: '700001', title: 'Bush Fire – Wattle Rd, Hillend', status: 'Out of control' },
   ])
 })
 
-it("treats a warning's polygon as the fire ground", async () => {
+test("treats a warning's polygon as the fire ground", async () => {
   expect((await readItem({})).events).toMatchObject([{ kind: 'warning', areaType: 'fireArea' }])
 })
 
-it('reads pubDate day first and as UTC', async () => {
+test('reads pubDate day first and as UTC', async () => {
   expect((await readItem({})).events[0].updatedAt).toBe('2027-01-07T13:05:00.000Z')
 })
 
-it('falls back to UPDATED in Sydney time', async () => {
+test('falls back to UPDATED in Sydney time', async () => {
   expect((await readItem({ pubDate: null })).events[0].updatedAt).toBe('2027-01-07T13:06:00.000Z')
 })
 
-it('links to the major fire update', async () => {
+test('links to the major fire update', async () => {
   const extraLine =
     "MAJOR FIRE UPDATE AS AT 8 Jan 2027 1:03PM: <a href='https://rfs.example.invalid/mfu?id=9'>More</a>"
   expect((await readItem({ extraLine })).events[0].url).toBe('https://rfs.example.invalid/mfu?id=9')
 })
 
-it('keeps a fire of the ACT', async () => {
+test('keeps a fire of the ACT', async () => {
   const { events } = await readItem({ extraLine: 'RESPONSIBLE AGENCY: ACT Parks' })
   expect(events).toMatchObject([{ state: 'ACT' }])
 })

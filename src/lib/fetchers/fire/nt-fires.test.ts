@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import { POINT, POLYGON, readFireFeed, summarizeOutcome } from '../../../../test/support/fire-feed'
 import { fetchNtFires } from './nt-fires'
 
@@ -22,7 +22,7 @@ function readLayers(points: object, polygons: object = EMPTY_LAYER) {
   return readFireFeed(fetchNtFires, points, EMPTY_LAYER, polygons)
 }
 
-it.each([
+test.each([
   [{}, 'incident/none'],
   [{ f_category: 'bushfire-advice' }, 'warning/advice'],
   [{ f_category: 'Bushfire-Watch' }, 'warning/watchAndAct'],
@@ -37,23 +37,23 @@ it.each([
   expect(summarizeOutcome(await readLayers(buildLayer(overrides)))).toBe(expected)
 })
 
-it("merges a fire's point with the polygon and text of the area layer", async () => {
+test("merges a fire's point with the polygon and text of the area layer", async () => {
   const { events } = await readLayers(buildLayer({}), buildLayer({ what_to_do: 'Go.' }, POLYGON))
   expect(events).toMatchObject([
     { geometry: { geometries: [POINT, POLYGON] }, areaType: 'fireArea', description: 'Go.' },
   ])
 })
 
-it('reads epoch milliseconds like ISO text', async () => {
+test('reads epoch milliseconds like ISO text', async () => {
   const result = await readLayers(buildLayer({ f_datenotified: Date.parse(NOTIFIED_AT) }))
   expect(result).toEqual(await readLayers(buildLayer({})))
 })
 
-it('fails when one layer answers with an ArcGIS error', async () => {
+test('fails when one layer answers with an ArcGIS error', async () => {
   await expect(readLayers(buildLayer({}), { error: { code: 400 } })).rejects.toThrow('features')
 })
 
-it('fails when a layer is truncated', async () => {
+test('fails when a layer is truncated', async () => {
   const layer = { ...buildLayer({}), properties: { exceededTransferLimit: true } }
   await expect(readLayers(layer)).rejects.toThrow('Layer 0 is truncated')
 })

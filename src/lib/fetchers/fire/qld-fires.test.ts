@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import { POLYGON, readFireFeed, summarizeOutcome } from '../../../../test/support/fire-feed'
 import { fetchQldFires } from './qld-fires'
 
@@ -14,7 +14,7 @@ function readItem(overrides) {
   return readFireFeed(fetchQldFires, { features: [{ geometry: POLYGON, properties }] })
 }
 
-it.each([
+test.each([
   [{ WarningLevel: 'emergency warning' }, 'warning/emergency'],
   [{ CallToAction: 'AVOID SMOKE (burn)' }, 'smokeNotice/advice'],
   [{ WarningLevel: 'Watch and Act', CallToAction: 'Avoid Smoke' }, 'warning/watchAndAct'],
@@ -28,11 +28,11 @@ it.each([
   expect(summarizeOutcome(await readItem(overrides))).toBe(expected)
 })
 
-it('keys a warning on its area text', async () => {
+test('keys a warning on its area text', async () => {
   expect((await readItem({})).events[0].feedKey).toBe('wattle flat')
 })
 
-it("does not use an incident's stock paragraph as its action", async () => {
+test("does not use an incident's stock paragraph as its action", async () => {
   const { events } = await readItem({
     WarningLevel: 'Information',
     CallToAction: 'There is a fire.',
@@ -40,7 +40,7 @@ it("does not use an incident's stock paragraph as its action", async () => {
   expect(events[0].action).toBeNull()
 })
 
-it('omits dispatcher notes', async () => {
+test('omits dispatcher notes', async () => {
   const { events } = await readItem({
     WarningLevel: 'Information',
     Location_Name: 'GATE CODE 1',

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import {
   formatCapParameters,
   POINT,
@@ -31,7 +31,7 @@ function readAlert(content: string) {
   )
 }
 
-it.each([
+test.each([
   [{ SubCategory: 'Stubble Fire', IncidentLevel: '3' }, 'incident/none'],
   [{ WarningLevel: 'WATCH &amp; ACT' }, 'warning/watchAndAct'],
   [{ 'AustralianWarningSystem:WarningLevel': 'Emergency Warning' }, 'warning/emergency'],
@@ -44,19 +44,19 @@ it.each([
   expect(summarizeOutcome(await readAlert(formatInfo(parameters)))).toBe(expected)
 })
 
-it('keys on the incident code without the issue time', async () => {
+test('keys on the incident code without the issue time', async () => {
   expect((await readAlert(formatInfo())).events[0].feedKey).toBe('F2701080001')
 })
 
-it('names the location without the house number', async () => {
+test('names the location without the house number', async () => {
   expect((await readAlert(formatInfo())).events[0].title).toBe('Grass Fire – WATTLE, HILLEND')
 })
 
-it('omits a placeholder description', async () => {
+test('omits a placeholder description', async () => {
   expect((await readAlert(formatInfo())).events[0].description).toBeNull()
 })
 
-it('keeps each info block with its own level and area', async () => {
+test('keeps each info block with its own level and area', async () => {
   const emergency = formatInfo(
     { WarningLevel: 'Emergency Warning' },
     `<polygon>${POLYGON_TEXT}</polygon>`,
@@ -68,20 +68,20 @@ it('keeps each info block with its own level and area', async () => {
   ])
 })
 
-it.each(['<msgType>Cancel</msgType>', '<status>Exercise</status>'])(
+test.each(['<msgType>Cancel</msgType>', '<status>Exercise</status>'])(
   'ignores %s',
   async (element) => {
     expect(summarizeOutcome(await readAlert(element + formatInfo()))).toBe('ignored')
   },
 )
 
-it('rejects an alert without an info block under its key', async () => {
+test('rejects an alert without an info block under its key', async () => {
   expect((await readAlert('')).rejected).toMatchObject([
     { feedKey: 'F2701080001', isWarning: true },
   ])
 })
 
-it('fails on a retirement notice', async () => {
+test('fails on a retirement notice', async () => {
   const body = '<feed><entry><title>Feed Retirement Notice</title></entry></feed>'
   await expect(readFireFeed(fetchSaFires, body)).rejects.toThrow('The feed is retired')
 })

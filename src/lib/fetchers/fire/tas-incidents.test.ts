@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import { POINT, readFireFeed, summarizeOutcome } from '../../../../test/support/fire-feed'
 import { fetchTasIncidents } from './tas-incidents'
 
@@ -16,7 +16,7 @@ function readItem(overrides) {
   return readFireFeed(fetchTasIncidents, { features: [{ geometry, properties }] })
 }
 
-it.each([
+test.each([
   [{ feedType: 'Incident', type: { name: 'BUSHFIRE' } }, 'incident/none'],
   [{ type: { name: 'Fuel Reduction Burn' } }, 'plannedBurn/none'],
   [{ type: { name: 'Structure Fire' } }, 'otherFire'],
@@ -27,11 +27,11 @@ it.each([
   expect(summarizeOutcome(await readItem(overrides))).toBe(expected)
 })
 
-it('uses the location when the collection is empty', async () => {
+test('uses the location when the collection is empty', async () => {
   expect((await readItem({})).events[0].geometry).toEqual(POINT)
 })
 
-it('converts the body to plain text', async () => {
+test('converts the body to plain text', async () => {
   const { events } = await readItem({
     bodyHtml: '<h2>Roads &amp; tracks</h2><script>run()</script><p>Closed</p>',
   })

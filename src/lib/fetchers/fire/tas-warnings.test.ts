@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import {
   formatCapParameters,
   formatXmlElements,
@@ -45,7 +45,7 @@ function readAlerts(...alerts) {
   return readFireFeed(fetchTasWarnings, `<EDXLDistribution>${content}</EDXLDistribution>`)
 }
 
-it.each([
+test.each([
   [{ level: 'WATCH AND ACT' }, 'warning/watchAndAct'],
   [{ category: 'Met', event: 'Storm', level: 'Emergency Warning' }, 'ignored'],
   [{ level: 'Not Yet Known' }, 'ignored'],
@@ -59,24 +59,24 @@ it.each([
   expect(summarizeOutcome(await readAlerts(alert))).toBe(expected)
 })
 
-it('accepts an envelope without alerts', async () => {
+test('accepts an envelope without alerts', async () => {
   expect(await readAlerts()).toMatchObject({ events: [], rejected: [], builtAt: POLL_TIME })
 })
 
-it('splits the headline into title and action', async () => {
+test('splits the headline into title and action', async () => {
   expect((await readAlerts({})).events).toMatchObject([
     { title: 'Bushfire – Wattle Flat', action: 'Monitor conditions' },
   ])
 })
 
-it.each([
+test.each([
   [POLYGON_TEXT, POLYGON],
   ['', POINT],
 ])('prefers the polygon "%s" to the centre of the circle', async (polygon, expected) => {
   expect((await readAlerts({ polygon })).events[0].geometry).toEqual(expected)
 })
 
-it("separates one incident's warning and smoke alert", async () => {
+test("separates one incident's warning and smoke alert", async () => {
   const { events } = await readAlerts(
     {},
     { event: 'Smoke Alert', eventCode: '<value>smoke</value>' },
@@ -87,10 +87,10 @@ it("separates one incident's warning and smoke alert", async () => {
   ])
 })
 
-it("separates one incident's warnings by area", async () => {
+test("separates one incident's warnings by area", async () => {
   expect((await readAlerts({}, { areaDesc: 'Gum Flat' })).events).toHaveLength(2)
 })
 
-it("keys an alert without an incident on its page's id", async () => {
+test("keys an alert without an incident on its page's id", async () => {
   expect((await readAlerts({ incidents: 'TFS:0' })).events[0].feedKey).toBe('page-1')
 })

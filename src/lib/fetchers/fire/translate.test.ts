@@ -1,7 +1,7 @@
 import { getLevelRank, WARNING_LEVELS } from '@southerly/core'
 import fc from 'fast-check'
 import { z } from 'zod'
-import { describe, expect, it, vi } from 'vitest'
+import { describe, expect, test, vi } from 'vitest'
 import { POINT, POLL_TIME, POLYGON } from '../../../../test/support/fire-feed'
 import { logger } from '../../logger'
 import { buildCollection, buildPoint, parseLatLonPolygon } from './geometry'
@@ -34,7 +34,7 @@ function translateOverrides(...overrides) {
 }
 
 describe('rejection', () => {
-  it('loads eight of ten records when one is at 0,0 and one has no geometry', () => {
+  test('loads eight of ten records when one is at 0,0 and one has no geometry', () => {
     const { events, rejected } = translateOverrides(
       { geometry: buildPoint(0, 0) },
       { geometry: null, kind: 'warning' },
@@ -47,13 +47,13 @@ describe('rejection', () => {
     ])
   })
 
-  it('treats an unreadable record as a possible warning', () => {
+  test('treats an unreadable record as a possible warning', () => {
     expect(translateItems(FEED, [null], POLL_TIME).rejected).toMatchObject([
       { feedKey: null, isWarning: true },
     ])
   })
 
-  it.each([
+  test.each([
     [{ key: ' ' }, 'Identifier is missing'],
     [{ title: '' }, 'Title is missing'],
     [{ updatedAt: null }, 'Time is missing or malformed'],
@@ -61,12 +61,12 @@ describe('rejection', () => {
     expect(translateOverrides(override).rejected).toMatchObject([{ reason }])
   })
 
-  it('dates a warning without a time by the poll', () => {
+  test('dates a warning without a time by the poll', () => {
     const { events } = translateOverrides({ kind: 'warning', updatedAt: null })
     expect(events[0].updatedAt).toBe(POLL_TIME.toISOString())
   })
 
-  it('keeps the marker of a warning with an invalid polygon, and reports the loss', () => {
+  test('keeps the marker of a warning with an invalid polygon, and reports the loss', () => {
     const geometry = buildCollection([POINT, parseLatLonPolygon('1,2 3,4 5,6')])
     expect(translateOverrides({ kind: 'warning', geometry })).toMatchObject({
       events: [{ geometry: POINT }],
@@ -74,7 +74,7 @@ describe('rejection', () => {
     })
   })
 
-  it('reports the key of another sort of fire', () => {
+  test('reports the key of another sort of fire', () => {
     expect(translateOverrides({ kind: 'otherFire' })).toMatchObject({
       events: [],
       otherFireKeys: ['key-0'],
@@ -83,14 +83,14 @@ describe('rejection', () => {
 })
 
 describe('content', () => {
-  it.each(['javascript:alert(1)', 'tel:000', '/relative'])(
+  test.each(['javascript:alert(1)', 'tel:000', '/relative'])(
     "replaces the link %s with the agency's page",
     (url) => {
       expect(translateOverrides({ url }).events[0].url).toBe(FEED.url)
     },
   )
 
-  it('removes characters that PostgreSQL refuses', () => {
+  test('removes characters that PostgreSQL refuses', () => {
     const text = 'a\u0000b\u0007c\ud800 🔥'
     const { events } = translateOverrides({
       key: text,
@@ -111,16 +111,16 @@ describe('content', () => {
     ])
   })
 
-  it('normalises line breaks', () => {
+  test('normalises line breaks', () => {
     const { events } = translateOverrides({ description: 'One \r\n\r\n\r\nTwo\r\n' })
     expect(events[0].description).toBe('One\n\nTwo')
   })
 
-  it('never marks a warning as finished', () => {
+  test('never marks a warning as finished', () => {
     expect(translateOverrides({ kind: 'warning', status: 'Safe' }).events[0].isFinished).toBe(false)
   })
 
-  it('logs an unknown term once', () => {
+  test('logs an unknown term once', () => {
     const logWarning = vi.spyOn(logger, 'warn')
     translateOverrides({ unknownTerm: 'Meteor' })
     translateOverrides({ unknownTerm: 'Meteor' })
@@ -132,11 +132,11 @@ describe('content', () => {
 })
 
 describe('duplicate keys', () => {
-  it('collapses an exact repeat', () => {
+  test('collapses an exact repeat', () => {
     expect(translateOverrides({ key: 'a' }, { key: 'a' })).toEqual(translateOverrides({ key: 'a' }))
   })
 
-  it('prefers the higher warning to a newer one over the same area', () => {
+  test('prefers the higher warning to a newer one over the same area', () => {
     const { events } = translateOverrides(
       { key: 'a', kind: 'warning', warningLevel: 'advice', updatedAt: POLL_TIME },
       { key: 'a', kind: 'warning', warningLevel: 'emergency' },
@@ -144,7 +144,7 @@ describe('duplicate keys', () => {
     expect(events).toMatchObject([{ feedKey: 'a', warningLevel: 'emergency' }])
   })
 
-  it('prefers an unfinished incident to a finished one', () => {
+  test('prefers an unfinished incident to a finished one', () => {
     const { events } = translateOverrides(
       { key: 'a', status: 'Safe' },
       { key: 'a', status: 'Going' },
@@ -163,7 +163,7 @@ describe('duplicate keys', () => {
     { minLength: 1 },
   )
 
-  it('always yields unique keys', () => {
+  test('always yields unique keys', () => {
     const property = fc.property(warningLists, (warnings) => {
       const keys = translateOverrides(...warnings).events.map((event) => event.feedKey)
       expect(new Set(keys).size).toBe(keys.length)
@@ -171,7 +171,7 @@ describe('duplicate keys', () => {
     fc.assert(property, { seed: 1 })
   })
 
-  it('always gives the key to the highest level', () => {
+  test('always gives the key to the highest level', () => {
     const property = fc.property(warningLists, (warnings) => {
       const event = translateOverrides(...warnings).events.find(({ feedKey }) => feedKey === 'a')
       const ranks = warnings.map((warning) => getLevelRank(warning.warningLevel))

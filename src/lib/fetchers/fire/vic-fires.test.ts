@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import { POLYGON, readFireFeed, summarizeOutcome } from '../../../../test/support/fire-feed'
 import { fetchVicFires } from './vic-fires'
 
@@ -16,7 +16,7 @@ function readItem(overrides) {
   return readFireFeed(fetchVicFires, { features: [{ geometry: POLYGON, properties }] })
 }
 
-it.each([
+test.each([
   [{ category1: 'EMERGENCY WARNING', category2: 'fire' }, 'warning/emergency'],
   [{ category1: 'Evacuate Immediately' }, 'warning/emergency'],
   [{ category1: 'Warning' }, 'warning/watchAndAct'],
@@ -37,7 +37,7 @@ it.each([
   expect(summarizeOutcome(await readItem(overrides))).toBe(expected)
 })
 
-it.each([
+test.each([
   ['VIC/NEW', 'Fire', 'Bushfire', 'incident/none'],
   ['VIC/CFA', 'Other', 'Grass and Scrub', 'incident/none'],
   ['VIC/DEECA', 'Planned Burn', 'Planned Burn', 'plannedBurn/none'],
@@ -51,26 +51,29 @@ it.each([
   expect(summarizeOutcome(result)).toBe(expected)
 })
 
-it.each(['Advice', 'Community Update'])('matches a re-issued %s by overlap', async (category1) => {
-  expect((await readItem({ category1 })).events[0].matchesByOverlap).toBe(true)
-})
+test.each(['Advice', 'Community Update'])(
+  'matches a re-issued %s by overlap',
+  async (category1) => {
+    expect((await readItem({ category1 })).events[0].matchesByOverlap).toBe(true)
+  },
+)
 
-it('uses the creation time when the update time is missing', async () => {
+test('uses the creation time when the update time is missing', async () => {
   expect((await readItem({})).events[0].updatedAt).toBe('2027-01-08T01:00:00.000Z')
 })
 
-it('abbreviates a long list of localities in the title', async () => {
+test('abbreviates a long list of localities in the title', async () => {
   const { events } = await readItem({ cap: { event: 'Grass Fire' }, location: 'A, B, C, D, E' })
   expect(events[0].title).toBe('Grass Fire – A, B, C and 2 more')
 })
 
-it("builds a warning's link from its id", async () => {
+test("builds a warning's link from its id", async () => {
   expect((await readItem({})).events[0].url).toBe(
     'https://emergency.vic.gov.au/respond/#!/warning/50001/moreinfo',
   )
 })
 
-it("omits the staff member's address", async () => {
+test("omits the staff member's address", async () => {
   const { events } = await readItem({ cap: { contact: 'officer@example.invalid' } })
   expect(JSON.stringify(events[0])).not.toContain('officer@')
 })

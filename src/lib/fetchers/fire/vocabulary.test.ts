@@ -1,32 +1,32 @@
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import { classifyIncident, isFinishedStatus, isTestTitle, parseWarningLevel } from './vocabulary'
 
-it.each(['Watch and Act', 'WATCH & ACT', ' watch_and_act '])('reads the level "%s"', (text) => {
+test.each(['Watch and Act', 'WATCH & ACT', ' watch_and_act '])('reads the level "%s"', (text) => {
   expect(parseWarningLevel(text)).toBe('watchAndAct')
 })
 
-it.each(['Crop Fire', 'Heath Fire', 'FIRE PLANTATION', 'Peat Fire'])(
+test.each(['Crop Fire', 'Heath Fire', 'FIRE PLANTATION', 'Peat Fire'])(
   'keeps a "%s" as a vegetation fire',
   (type) => {
     expect(classifyIncident(type).kind).toBe('incident')
   },
 )
 
-it.each(['Safe', 'COMPLETE', 'finished', 'Out', 'Out / Completed'])(
+test.each(['Safe', 'COMPLETE', 'finished', 'Out', 'Out / Completed'])(
   'treats "%s" as finished',
   (status) => {
     expect(isFinishedStatus(status)).toBe(true)
   },
 )
 
-it.each(['Out of control', 'Under Control', 'Not safe', ''])(
+test.each(['Out of control', 'Under Control', 'Not safe', ''])(
   'treats "%s" as unfinished',
   (status) => {
     expect(isFinishedStatus(status)).toBe(false)
   },
 )
 
-it.each([
+test.each([
   'TEST ONLY - Hall',
   'Bushfire (test)',
   'Bush Fire – TEST',
@@ -37,7 +37,7 @@ it.each([
   expect(isTestTitle(title)).toBe(true)
 })
 
-it.each([
+test.each([
   'TEST CREEK RD',
   'Bush Fire – Test Fire Trail',
   'Vehicle Test Track, Hillend',

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest'
+import { expect, test } from 'vitest'
 import { POINT, POLYGON, readFireFeed } from '../../../../test/support/fire-feed'
 import { fetchWaBurns } from './wa-burns'
 
@@ -15,15 +15,15 @@ function readRows(...geometries) {
   })
 }
 
-it('uses the target position when the geometry is null', async () => {
+test('uses the target position when the geometry is null', async () => {
   expect((await readRows(null)).events).toMatchObject([{ kind: 'plannedBurn', geometry: POINT }])
 })
 
-it('dates a burn from the start of its day in Perth', async () => {
+test('dates a burn from the start of its day in Perth', async () => {
   expect((await readRows(null)).events[0].updatedAt).toBe('2027-01-07T16:00:00.000Z')
 })
 
-it('merges rows that share an id', async () => {
+test('merges rows that share an id', async () => {
   const { events } = await readRows(
     { type: 'MultiPolygon', coordinates: [POLYGON.coordinates] },
     null,

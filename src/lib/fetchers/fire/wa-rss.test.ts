@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import {
   formatXmlElements,
   POINT,
@@ -31,7 +31,7 @@ describe('wa-warnings', () => {
     })
   }
 
-  it.each([
+  test.each([
     ['Bushfire Advice', 'warning/advice'],
     ['BUSHFIRE WATCH AND ACT', 'warning/watchAndAct'],
     ['Bushfire Emergency Warning', 'warning/emergency'],
@@ -44,27 +44,27 @@ describe('wa-warnings', () => {
     expect(summarizeOutcome(await readWarning(type))).toBe(expected)
   })
 
-  it('reads the type from the title when the attribute is missing', async () => {
+  test('reads the type from the title when the attribute is missing', async () => {
     const result = await readWarning('Bushfire Watch and Act', { description: '' })
     expect(summarizeOutcome(result)).toBe('warning/watchAndAct')
   })
 
-  it('ignores a closure that mentions a bushfire', async () => {
+  test('ignores a closure that mentions a bushfire', async () => {
     const closure = { title: 'Park closed by bushfire', link: 'https://example.invalid/closures/1' }
     expect(summarizeOutcome(await readItem(fetchWaWarnings, closure))).toBe('ignored')
   })
 
-  it('splits the title into hazard, action and location', async () => {
+  test('splits the title into hazard, action and location', async () => {
     expect((await readWarning('Bushfire Advice')).events).toMatchObject([
       { title: 'Bushfire – WATTLE FLAT', action: 'LEAVE NOW' },
     ])
   })
 
-  it('extracts the message from the e-mail', async () => {
+  test('extracts the message from the e-mail', async () => {
     expect((await readWarning('Bushfire Advice')).events[0].description).toBe('Go.\n\n- Head west.')
   })
 
-  it.each([POLYGON_TEXT, POLYGON_TEXT.replaceAll(',', ' ')])(
+  test.each([POLYGON_TEXT, POLYGON_TEXT.replaceAll(',', ' ')])(
     'reads the polygon %s',
     async (text) => {
       const { events } = await readWarning('Bushfire Advice', { 'georss:polygon': text })
@@ -80,7 +80,7 @@ describe('wa-incidents', () => {
     })
   }
 
-  it.each([
+  test.each([
     ['BUSHFIRE', 'incident/none'],
     ['Burn Off', 'plannedBurn/none'],
     ['Fire', 'otherFire'],
@@ -89,7 +89,7 @@ describe('wa-incidents', () => {
     expect(summarizeOutcome(await readIncident(type))).toBe(expected)
   })
 
-  it('reads the key, title, position and time', async () => {
+  test('reads the key, title, position and time', async () => {
     expect((await readIncident('Bushfire')).events).toMatchObject([
       {
         feedKey: '000000000000000000001e10',
