@@ -8,11 +8,7 @@ interface SkeletonBlockProps {
   isRound?: boolean
 }
 
-export function SkeletonBlock({
-  height,
-  width = '100%',
-  isRound = false,
-}: SkeletonBlockProps): ReactNode {
+function SkeletonBlock({ height, width = '100%', isRound = false }: SkeletonBlockProps): ReactNode {
   const borderRadius = isRound ? CORNER_RADII.pill : CORNER_RADII.tile
   return <View style={{ height, width, borderRadius, backgroundColor: COLORS.raised }} />
 }

@@ -1,7 +1,7 @@
 // A route re-exports the methods that it lacks from here, because Next.js's own 405 has no body.
 import { ApiError, createErrorResponse } from './errors'
 
-export function rejectMethod(request: Request): Response {
+function rejectMethod(request: Request): Response {
   return createErrorResponse(
     request,
     new ApiError(405, 'method_not_allowed', `This path does not support ${request.method}`),
