@@ -10,8 +10,8 @@ import { NoPlacesMessage } from '../NoPlacesMessage'
 import { SCREEN_CONTENT_STYLE } from '../Screen'
 import { PlaceCard } from './PlaceCard'
 
-/** The number of cards that fills the first frame on a tall phone. */
-const INITIAL_CARD_COUNT = 3
+/** Cards render one screenful at a time, so that a long list delays neither the first frame nor a tap. */
+const CARDS_PER_BATCH = 2
 
 /** `states` holds the conditions of each place, in the order of the stored places. */
 export function PlaceCardList({ states }: { states: ResourceState<Conditions>[] }): ReactNode {
@@ -21,7 +21,8 @@ export function PlaceCardList({ states }: { states: ResourceState<Conditions>[] 
   return (
     <FlatList
       data={places}
-      initialNumToRender={INITIAL_CARD_COUNT}
+      initialNumToRender={CARDS_PER_BATCH}
+      maxToRenderPerBatch={CARDS_PER_BATCH}
       refreshControl={refreshControl}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
       ListEmptyComponent={
