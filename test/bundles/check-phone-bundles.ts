@@ -1,4 +1,4 @@
-// Exports the iOS and Android bundles from the production entry and checks what they contain.
+// Fails if a release bundle for either platform contains development, test or server code.
 import assert from 'node:assert/strict'
 import { mkdtemp, readFile, readdir, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'

@@ -40,7 +40,7 @@ function countSubjects(matches: Match[]): number {
 }
 
 /**
- * A phone that was offline may get only the last push, so it names the active warnings that outrank it:
+ * Push services may deliver only the newest push, so each names the active warnings that outrank it:
  * those at a higher level, and those at the same level that cover a place while its lead does not.
  */
 function describeHigherWarnings({ watches, activeWarnings }: PushInput, lead: Match): string {
