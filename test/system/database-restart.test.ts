@@ -5,7 +5,7 @@ import { execa } from 'execa'
 import { expect } from 'vitest'
 import { requestPoll } from '@/lib/db/poll-jobs'
 import { waitUntil } from '../../dev/wait-until'
-import { it } from '../support/deployment'
+import { test } from '../support/deployment'
 import { buildSiteWarning, getSite } from '../support/deployment/sites'
 import { buildWatchInput } from '../support/phone'
 

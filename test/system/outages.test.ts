@@ -10,7 +10,7 @@ import { describe, expect } from 'vitest'
 import { SOURCES } from '@/lib/sources/catalog'
 import { makeNewerRunDue } from '../../dev/providers/forecast/newer-run'
 import { waitUntil } from '../../dev/wait-until'
-import { it } from '../support/deployment'
+import { test } from '../support/deployment'
 import { buildSiteWarning, getSite } from '../support/deployment/sites'
 
 // The API uses real time, so each outage starts with the worker's clock set in the past.

@@ -4,7 +4,7 @@ import { selectActiveFireEvents } from '@/lib/db/fire-events'
 import { requestPoll } from '@/lib/db/poll-jobs'
 import { createRandom } from '../../bench/support/random'
 import { waitUntil } from '../../dev/wait-until'
-import { it } from '../support/deployment'
+import { test } from '../support/deployment'
 import { buildSiteWarning, getSite } from '../support/deployment/sites'
 
 const MAX_RECOVERY_MS = 2 * MINUTE_MS

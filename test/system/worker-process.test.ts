@@ -7,7 +7,7 @@ import { SOURCES } from '@/lib/sources/catalog'
 import { STAND_IN_CREDENTIAL } from '../../dev/providers/server'
 import { makeNewerRunDue } from '../../dev/providers/forecast/newer-run'
 import { waitUntil } from '../../dev/wait-until'
-import { it } from '../support/deployment'
+import { test } from '../support/deployment'
 import { buildSiteWarning, getSite } from '../support/deployment/sites'
 import { spawnWorker } from '../support/deployment/worker-process'
 

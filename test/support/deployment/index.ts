@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import getPort from 'get-port'
-import { test } from 'vitest'
+import { test as baseTest } from 'vitest'
 import { hashInstallId } from '@/lib/alerts/installation-scope'
 import { saveInstallation } from '@/lib/alerts/installations'
 import { saveWatch } from '@/lib/alerts/watches'
@@ -130,7 +130,7 @@ async function createDeployment(cleanups: CleanupStack) {
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>
 
 /** `it` with a `deployment` fixture: a database, providers and a push service for real processes. */
-export const it = test.extend<{ deployment: Deployment }>({
+export const test = baseTest.extend<{ deployment: Deployment }>({
   // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
   deployment: async ({}, use) => {
     const cleanups = new CleanupStack()
