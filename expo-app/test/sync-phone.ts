@@ -47,6 +47,7 @@ export class SyncPhone {
         setItem: requireProcess((key, value) => this.storage.setItem(key, value)),
       },
       cacheFiles: createMemoryCacheFiles(),
+      readDeviceId: async () => 'test-phone',
       pushChannel: this.pushChannel,
     })
     this.runtime.api.http.defaults.adapter = requireProcess(this.server.adapter)

@@ -64,6 +64,7 @@ async function renderWithSurface(element, MapSurface) {
     apiUrl: '',
     keyValueStorage: createMemoryKeyValueStorage(),
     cacheFiles: createMemoryCacheFiles(),
+    readDeviceId: async () => 'test-phone',
     MapSurface,
   }
   const runtime = await loadRuntime(services)
