@@ -169,6 +169,8 @@ test('500 fires scroll to the end with few rows mounted', async ({ app, page, fi
     buildFire({ id: `fire-${index}`, title: `Fire ${index + 1}`, distanceKm: 1 + index / 25 }),
   )
   await launchFires(app, fixtureApi, fires)
+  // react-native-web renders the second batch in an idle callback, which continuous input can starve.
+  await expect(app.getText('Fire 15')).toBeAttached()
   await app.getText('Fire 1').hover()
 
   await expect(async () => {
