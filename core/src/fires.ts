@@ -8,6 +8,13 @@ export function getLevelRank(level: WarningLevel): number {
   return WARNING_LEVELS.indexOf(level)
 }
 
+type FireClassification = Pick<FireEvent, 'kind' | 'warningLevel'>
+
+/** Returns the level of a warning or incident. A smoke notice or burn has none, even if issued at Advice. */
+export function getEffectiveLevel({ kind, warningLevel }: FireClassification): WarningLevel {
+  return kind === 'warning' || kind === 'incident' ? warningLevel : 'none'
+}
+
 type FireSortKey = Pick<NearbyFire, 'warningLevel' | 'distanceKm'>
 
 /** Orders by descending warning level, then by ascending distance. */
@@ -26,9 +33,8 @@ export function countFires(
   for (const { kind, warningLevel, isFinished, missingSince } of events) {
     if (isFinished || kind === 'hotspot') continue
     counts[kind] += 1
-    const isFire = kind === 'warning' || kind === 'incident'
-    if (isFire && getLevelRank(warningLevel) > getLevelRank(highestLevel))
-      highestLevel = warningLevel
+    const level = getEffectiveLevel({ kind, warningLevel })
+    if (getLevelRank(level) > getLevelRank(highestLevel)) highestLevel = level
     if (missingSince !== null && (heldSince === null || missingSince < heldSince))
       heldSince = missingSince
   }
@@ -36,14 +42,9 @@ export function countFires(
 }
 
 /** Returns the level of a warning or incident that has one, otherwise the name of the kind. */
-export function getFireLabel({
-  kind,
-  warningLevel,
-}: Pick<FireEvent, 'kind' | 'warningLevel'>): string {
-  const isFire = kind === 'warning' || kind === 'incident'
-  return isFire && warningLevel !== 'none'
-    ? WARNING_LEVEL_LABELS[warningLevel]
-    : FIRE_KIND_LABELS[kind]
+export function getFireLabel(event: FireClassification): string {
+  const level = getEffectiveLevel(event)
+  return level === 'none' ? FIRE_KIND_LABELS[event.kind] : WARNING_LEVEL_LABELS[level]
 }
 
 /** Formats as "40 km NE", "Inside warning area" or "Inside mapped fire area". */

@@ -1,4 +1,4 @@
-import { getFireLabel, type FireEvent } from '@southerly/core'
+import { getEffectiveLevel, getFireLabel, type FireEvent } from '@southerly/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { COLORS, CORNER_RADII, SPACING, WARNING_COLORS } from '@/constants/theme'
@@ -12,9 +12,10 @@ interface FireBadgeProps extends Pick<FireEvent, 'kind' | 'warningLevel'> {
 
 /** Square and marked with a triangle, so that a warning level is never read as an air category. */
 export function FireBadge({ kind, warningLevel, isMuted = false }: FireBadgeProps): ReactNode {
-  const hasLevel = (kind === 'warning' || kind === 'incident') && warningLevel !== 'none'
+  const level = getEffectiveLevel({ kind, warningLevel })
+  const hasLevel = level !== 'none'
   const neutralColors = { fill: COLORS.raised, text: isMuted ? COLORS.muted : COLORS.text }
-  const { fill, text } = hasLevel && !isMuted ? WARNING_COLORS[warningLevel] : neutralColors
+  const { fill, text } = hasLevel && !isMuted ? WARNING_COLORS[level] : neutralColors
   return (
     <View style={[styles.badge, { backgroundColor: fill }]}>
       {hasLevel && <Icon name="warning" size={14} color={text} />}

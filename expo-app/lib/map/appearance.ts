@@ -1,6 +1,7 @@
 import {
   CATEGORY_COLORS,
   getCategory,
+  getEffectiveLevel,
   getFreshness,
   type Freshness,
   type MapFeature,
@@ -42,12 +43,8 @@ export const PLACE_APPEARANCE: MarkerAppearance = {
 }
 
 /** Returns the level that the map shows, which is `none` for burns, smoke notices and finished events. */
-export function getDisplayedLevel({
-  kind,
-  warningLevel,
-  isFinished,
-}: FireClass): MapFire['warningLevel'] {
-  return (kind === 'warning' || kind === 'incident') && !isFinished ? warningLevel : 'none'
+export function getDisplayedLevel(fire: FireClass): MapFire['warningLevel'] {
+  return fire.isFinished ? 'none' : getEffectiveLevel(fire)
 }
 
 export function getFireAppearance(fire: FireClass): MarkerAppearance {

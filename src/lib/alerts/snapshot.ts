@@ -1,4 +1,4 @@
-import { getLevelRank, type FireEvent, type WarningLevel } from '@southerly/core'
+import { getEffectiveLevel, getLevelRank, type FireEvent, type WarningLevel } from '@southerly/core'
 
 export interface FireSnapshot extends Pick<
   FireEvent,
@@ -38,9 +38,7 @@ export function createFireSnapshot(event: FireEvent): FireSnapshot {
 
 /** Returns the level of a fire. A smoke notice issued at Advice has none, so it never outranks a fire warning. */
 export function getFireLevel(snapshot: AlertSnapshot): WarningLevel {
-  const isFire =
-    snapshot.type === 'fire' && (snapshot.kind === 'warning' || snapshot.kind === 'incident')
-  return isFire ? snapshot.warningLevel : 'none'
+  return snapshot.type === 'fire' ? getEffectiveLevel(snapshot) : 'none'
 }
 
 /** A higher priority leads a push and is sent first. A test ranks below every real alert. */
