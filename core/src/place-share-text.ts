@@ -7,6 +7,7 @@ import {
   type ConditionsSummary,
 } from './conditions-summary'
 import { DISCLAIMER, EMERGENCY_LINE } from './disclaimer'
+import { joinSentences } from './format'
 import { MODEL_LABELS } from './labels'
 import type { CoveredConditions } from './schemas/conditions'
 import type { Source, SourceHealth } from './schemas/source'
@@ -52,10 +53,6 @@ function listCredits(
       .map(({ model }) => attributions.get(model) ?? MODEL_LABELS[model]),
   ]
   return [...new Set(credits)].map((credit) => credit.replace(/\.$/, ''))
-}
-
-function joinSentences(sentences: string[]): string {
-  return `${sentences.join('. ')}.`
 }
 
 /** Writes a place's conditions as a plain-text message. A fire warning comes before the air. */

@@ -1,10 +1,10 @@
-import { formatCount, type PushPayload } from '@southerly/core'
+import { formatCount, joinSentences, type PushPayload } from '@southerly/core'
 import type { PendingRow } from '../db/outbox-delivery'
 import type { LocatedWatch } from '../db/watches'
 import { listNearbyWarnings, type ActiveWarning } from './active-warnings'
 import { compareMatches, formatPushId, resolveMatches, type Match } from './matches'
 import { getPriority, type AlertSnapshot } from './snapshot'
-import { describeActiveWarning, describeMatch, joinSentences } from './wording'
+import { describeActiveWarning, describeMatch } from './wording'
 
 export interface PushInput {
   /** One installation's unsent rows, oldest first. */

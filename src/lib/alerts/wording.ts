@@ -8,6 +8,7 @@ import {
   formatList,
   getCategory,
   getFireLabel,
+  joinSentences,
   type PushPayload,
 } from '@southerly/core'
 import { LRUCache } from 'lru-cache'
@@ -39,14 +40,6 @@ function truncateText(text: string): string {
   if (Buffer.byteLength(line) <= MAX_AGENCY_TEXT_BYTES) return line
   const { read } = new TextEncoder().encodeInto(line, new Uint8Array(MAX_AGENCY_TEXT_BYTES))
   return `${line.slice(0, read).trimEnd()}…`
-}
-
-/** Joins the non-empty `parts`, each ending in a full stop unless it has its own closing mark. */
-export function joinSentences(parts: string[]): string {
-  return parts
-    .filter((part) => part !== '')
-    .map((part) => (/[.!?…]$/.test(part) ? part : `${part}.`))
-    .join(' ')
 }
 
 function formatPlaceNames(names: string[]): string {
